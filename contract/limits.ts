@@ -1,0 +1,63 @@
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export interface TextLimit {
+  min?: number;
+  max: number;
+}
+
+/** Lengths of text fields, in characters as people count them. */
+export const TEXT_LIMITS = {
+  displayName: { min: 2, max: 30 },
+  title: { min: 3, max: 80 },
+  description: { max: 1000 },
+  /** Search text, place, destination, room type and "wants in trade". */
+  phrase: { max: 200 },
+  note: { max: 200 },
+  message: { max: 2000 },
+  comment: { max: 300 },
+  reportDetail: { max: 1000 },
+} as const satisfies Record<string, TextLimit>;
+
+export const LIMITS = {
+  bytesPerCharacter: 40,
+  bodyBytes: 64 * 1024,
+  priceUsd: 10_000,
+  photosPerListing: 6,
+  photoBytes: 5 * 1024 * 1024,
+  photoPixels: 50_000_000,
+  photoSide: 1600,
+  pageSize: 20,
+  maxPageSize: 100,
+  codeLength: 6,
+  codesPerHour: 5,
+  codesPerDay: 15,
+  guessesPerCode: 5,
+  guessesPerDay: 15,
+  guessesPerIpPerDay: 500,
+  requestsPerDay: 20,
+  listingsPerDay: 50,
+  activeListings: 100,
+  messagesPerMinute: 120,
+  uploadsPerDay: 300,
+  reportsPerDay: 30,
+  reportedMessages: 20,
+  callsPerMinute: 6000,
+  socketsPerStudent: 10,
+} as const;
+
+/** How long things last, in milliseconds. */
+export const LIFETIMES = {
+  code: 10 * MINUTE,
+  verification: 365 * DAY,
+  skip: 30 * DAY,
+  request: 7 * DAY,
+  decline: 30 * DAY,
+  rating: 14 * DAY,
+  openEndedEvent: 6 * HOUR,
+  happeningBefore: 2 * HOUR,
+  happeningAhead: 24 * HOUR,
+  /** How long the server remembers an `Idempotency-Key`, and so how long the app replays unasked. */
+  replay: 30 * DAY,
+} as const;

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { collegeIdSchema, NOT_COLLEGE_EMAIL } from './colleges';
+import { photoUrlInput, timeSchema } from './common';
+import { LIMITS, TEXT_LIMITS } from './limits';
+import { line, orNull } from './text';
+
+/** The name shown for a deleted account. */
+export const FORMER_STUDENT = 'Former student';
+
+export const personSchema = z.object({
+  id: z.string(),
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  college: collegeIdSchema,
+  gradYear: z.number().nullable(),
+  ratingSum: z.number(),
+  ratingCount: z.number(),
+  /** How many different students gave those ratings. */
+  raterCount: z.number(),
+});
+export type Person = z.infer<typeof personSchema>;
+
+export const accountSchema = personSchema.extend({
+  /** Null before Profile Setup. */
+  displayName: z.string().nullable(),
+  email: z.string(),
+  role: z.enum(['student', 'moderator']),
+  status: z.enum(['active', 'suspended']),
+  suspendedUntil: timeSchema.nullable(),
+  verifiedAt: timeSchema,
+  /** Whether the student gets an email about what they missed while the app was closed. */
+  emailUpdates: z.boolean(),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+const typedEmail = z.string(NOT_COLLEGE_EMAIL);
+
+export const codeRequestInput = z.object({ email: typedEmail, college: collegeIdSchema });
+export type CodeRequestInput = z.input<typeof codeRequestInput>;
+
+/** A code without the spaces and hyphens that pasting brings along. */
+export function bareCode(typed: string): string {
+  return typed.replace(/[\s\u2010-\u2015-]/g, '');
+}
+
+const CODE_HINT = 'Enter the six-digit code';
+export const verifyInput = z.object({
+  email: typedEmail,
+  code: z
+    .string(CODE_HINT)
+    .overwrite(bareCode)
+    .regex(new RegExp(`^\\d{${LIMITS.codeLength}}$`), CODE_HINT),
+});
+export type VerifyInput = z.input<typeof verifyInput>;
+
+export const signedInSchema = z.object({ token: z.string(), user: accountSchema });
+export type SignedIn = z.infer<typeof signedInSchema>;
+
+const YEAR_HINT = 'Enter a four-digit year, such as 2028';
+const gradYear = z
+  .union([z.number(), z.string()], YEAR_HINT)
+  .transform(Number)
+  .pipe(z.int(YEAR_HINT).min(1950, YEAR_HINT).max(2100, YEAR_HINT));
+
+export const profileInput = z
+  .object({
+    displayName: line(TEXT_LIMITS.displayName),
+    photoUrl: orNull(photoUrlInput),
+    college: collegeIdSchema,
+    gradYear: orNull(gradYear),
+    emailUpdates: z.boolean(),
+  })
+  .partial();
+export type ProfileInput = z.input<typeof profileInput>;
+
+/** What the tab bar counts: requests awaiting an answer, and unread messages. */
+export const badgesSchema = z.object({ requests: z.number(), unread: z.number() });
+export type Badges = z.infer<typeof badgesSchema>;

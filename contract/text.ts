@@ -1,0 +1,63 @@
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+import { LIMITS, type TextLimit } from './limits';
+
+/** NUL and lone surrogates, which PostgreSQL cannot store. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const utf8 = new TextEncoder();
+
+/** The length of a text as people count it: an emoji is one character, and outer spaces are none. */
+export function characterCount(text: string): number {
+  return countGraphemes(text.trim());
+}
+
+function isOversized(character: string): boolean {
+  // One UTF-16 unit is at most three bytes, so short characters need no encoding.
+  return (
+    character.length * 3 > LIMITS.bytesPerCharacter &&
+    utf8.encode(character).length > LIMITS.bytesPerCharacter
+  );
+}
+
+function textProblem(text: string, { min = 0, max }: TextLimit): string | null {
+  if (UNSTORABLE.test(text)) return 'Contains a character that can’t be saved';
+  let count = 0;
+  for (const character of splitGraphemes(text)) {
+    if (++count > max) return `Use at most ${max.toLocaleString('en-US')} characters`;
+    if (isOversized(character)) return 'Contains a character with too many marks';
+  }
+  if (count >= min) return null;
+  return min === 1 ? 'Fill this in' : `Use at least ${min} characters`;
+}
+
+function limited(tidy: (text: string) => string, limit: TextLimit): z.ZodString {
+  return z
+    .string({ error: (issue) => (issue.input == null ? 'Fill this in' : 'Must be text') })
+    .overwrite(tidy)
+    .superRefine((text, context) => {
+      const message = textProblem(text, limit);
+      if (message) context.addIssue({ code: 'custom', message });
+    })
+    .meta({ minLength: limit.min, maxLength: limit.max });
+}
+
+/** Text on one line: trimmed, with each run of white space as one space. */
+export function line(limit: TextLimit): z.ZodString {
+  return limited((text) => text.replace(/[\s\u200b]+/g, ' ').trim(), limit);
+}
+
+/** Text that keeps its line breaks. */
+export function paragraph(limit: TextLimit): z.ZodString {
+  return limited((text) => text.replace(/\r\n?/g, '\n').trim(), limit);
+}
+
+/** An optional field: absent, null and blank all come out as null. */
+export function orNull<Output, Input>(
+  schema: z.ZodType<Output, Input>,
+): z.ZodType<Output | null, Input | null | undefined> {
+  return z.preprocess(
+    (value: Input | null | undefined) =>
+      value === undefined || (typeof value === 'string' && value.trim() === '') ? null : value,
+    schema.nullable().default(null),
+  );
+}

@@ -1,0 +1,42 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+/** The app's layers. Each imports only from those after it. */
+const LAYERS = ['pages', 'components', 'hooks', 'storage', 'api', 'utils', 'theme'];
+
+const forbid = (group, message) => ({
+  'no-restricted-imports': ['error', { patterns: [{ group, message }] }],
+});
+const SERVER = ['@campus/server', '**/server/**'];
+const APP = ['@campus/app', '**/app/**'];
+
+export default defineConfig([
+  globalIgnores(['dist', 'data', '**/generated', '**/.expo', 'test-results']),
+  { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  { ignores: ['app/**'], extends: [typescript.configs.recommended] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-unsafe-assignment': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+    },
+  },
+  ...LAYERS.map((layer, index) => ({
+    files: [`app/${layer}/**`],
+    ignores: TESTS,
+    rules: forbid(
+      [...SERVER, ...LAYERS.slice(0, index).flatMap((above) => [`@/${above}/*`, `../**/${above}/*`])],
+      `Imports run down: ${LAYERS.join(', ')}, contract.`,
+    ),
+  })),
+  { files: ['server/**'], rules: forbid(APP, 'App and server meet only in contract/.') },
+  { files: ['contract/**'], rules: forbid([...APP, ...SERVER], 'The contract imports neither side.') },
+]);
