@@ -51,10 +51,13 @@ export function paragraph(limit: TextLimit): z.ZodString {
   return limited((text) => text.replace(/\r\n?/g, '\n').trim(), limit);
 }
 
+/** `z.input` makes a key optional only where the schema's type carries this mark. */
+type Omissible = { _zod: { optin: 'defaulted' } };
+
 /** An optional field: absent, null and blank all come out as null. */
 export function orNull<Output, Input>(
   schema: z.ZodType<Output, Input>,
-): z.ZodType<Output | null, Input | null | undefined> {
+): z.ZodType<Output | null, Input | null | undefined> & Omissible {
   return z.preprocess(
     (value: Input | null | undefined) =>
       value === undefined || (typeof value === 'string' && value.trim() === '') ? null : value,

@@ -1,0 +1,52 @@
+import { hash } from 'node:crypto';
+import { LIFETIMES } from '@campus/contract';
+import type { FastifyRequest } from 'fastify';
+import { earlier } from '../clock';
+import type { Call } from '../context';
+import { time, uuid } from '../database/sql';
+import { conflict, invalid } from './refusal';
+
+export interface IdempotencyKey {
+  key: string;
+  /** Tells the call that the key was given for from any other. */
+  fingerprint: string;
+}
+
+/** The request's `Idempotency-Key`, if it has one. `content` is its body. */
+export function idempotencyKeyOf(request: FastifyRequest, content?: Buffer): IdempotencyKey | undefined {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined) return undefined;
+  if (typeof key !== 'string' || !/^[ -~]{1,255}$/.test(key)) {
+    throw invalid('Idempotency-Key', 'An Idempotency-Key has 1 to 255 ASCII characters');
+  }
+  const body = content ? hash('sha256', content) : JSON.stringify(request.body);
+  return { key, fingerprint: hash('sha256', `${request.method} ${request.url} ${body}`, 'base64url') };
+}
+
+/** Stores a write's result in its own transaction. Throws, undoing the write, if the key has one already. */
+export async function storeResult(
+  { db, me, now }: Call,
+  key: IdempotencyKey,
+  result: unknown,
+): Promise<void> {
+  const stored = await db.$executeRaw`
+    INSERT INTO idempotency_keys AS k (user_id, key, fingerprint, response, created_at)
+    VALUES (${uuid(me.id)}, ${key.key}, ${key.fingerprint}, ${JSON.stringify(result) ?? null}, ${time(now)})
+    ON CONFLICT (user_id, key) DO UPDATE
+      SET fingerprint = excluded.fingerprint, response = excluded.response, created_at = excluded.created_at
+      WHERE k.created_at <= ${time(earlier(now, LIFETIMES.replay))}`;
+  if (stored === 0) throw conflict('This Idempotency-Key is in use');
+}
+
+/** The result of the key's first success, if it had one. */
+export async function storedResult<Result>(
+  { db, me, now }: Call,
+  { key, fingerprint }: IdempotencyKey,
+): Promise<{ result: Result } | undefined> {
+  const row = await db.idempotencyKey.findFirst({
+    where: { userId: me.id, key, createdAt: { gt: earlier(now, LIFETIMES.replay) } },
+  });
+  if (!row) return undefined;
+  if (row.fingerprint !== fingerprint) throw conflict('This Idempotency-Key was used for a different call');
+  return { result: (row.response === null ? undefined : JSON.parse(row.response)) as Result };
+}

@@ -1,0 +1,100 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { LIMITS } from '@campus/contract';
+import type { FastifyInstance } from 'fastify';
+import { addRoutes, createApp, type LogStream } from './app';
+import { loadKeyedHash } from './auth/hashes';
+import { startChores, type Chores } from './chores';
+import { systemClock, type Clock } from './clock';
+import type { Services } from './context';
+import { openDatabase, type DatabaseOptions } from './database/client';
+import { MinuteLimit } from './http/limits';
+import { createMailer, type Mailer } from './mail/mailer';
+import { PhotoStore } from './media/store';
+import { OperatorError } from './operatorError';
+import { Bus } from './realtime/bus';
+import { Hub } from './realtime/hub';
+import { PostgresBus } from './realtime/postgresBus';
+import type { Settings } from './settings';
+
+export interface ServerOptions extends Partial<DatabaseOptions> {
+  clock?: Clock;
+  /** The folder of the app's web build. */
+  webDir?: string;
+  /** Takes the place of SMTP and the terminal. */
+  mailer?: Mailer;
+  logStream?: LogStream;
+  /** Runs before any route is added, to add hooks. */
+  prepare?: (app: FastifyInstance) => void;
+}
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  chores: Chores;
+  /** Finishes the calls in progress, then releases the port and the database. */
+  close(): Promise<void>;
+}
+
+const DRAIN_TIME = 10_000;
+
+async function listen(app: FastifyInstance, { host, port }: Settings): Promise<string> {
+  await app.ready();
+  await app.listen({ host, port }).catch((error: Error) => {
+    throw new OperatorError(`Can’t listen on HOST ${host} and PORT ${port}: ${error.message}`);
+  });
+  const name = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host.includes(':') ? `[${host}]` : host;
+  return `http://${name}:${(app.server.address() as AddressInfo).port}`;
+}
+
+async function drain(app: FastifyInstance): Promise<void> {
+  // A kept-alive connection turns idle only once its call has ended.
+  const idle = setInterval(() => app.server.closeIdleConnections(), 50);
+  const deadline = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIME);
+  await app.close();
+  clearInterval(idle);
+  clearTimeout(deadline);
+}
+
+export async function startServer(settings: Settings, options: ServerOptions = {}): Promise<RunningServer> {
+  const { clock = systemClock, say = console.log, logStream = process.stderr, inMemory } = options;
+  const opened: (() => Promise<void>)[] = [];
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> =>
+    (closing ??= (async () => {
+      for (const release of opened.reverse()) await release();
+    })());
+
+  try {
+    const app = createApp(settings, logStream);
+    const database = await openDatabase(settings, { inMemory, say });
+    opened.push(database.close);
+    const bus = settings.databaseUrl ? await PostgresBus.open(settings.databaseUrl, app.log) : new Bus();
+    opened.push(() => bus.close());
+
+    const services: Services = {
+      settings,
+      clock,
+      client: database.client,
+      bus,
+      mailer: options.mailer ?? createMailer(settings, say),
+      photos: await PhotoStore.open(join(settings.dataDir, 'photos')),
+      keyedHash: await loadKeyedHash(database.client),
+      limits: {
+        calls: new MinuteLimit(LIMITS.callsPerMinute, 'calls'),
+        messages: new MinuteLimit(LIMITS.messagesPerMinute, 'messages'),
+      },
+    };
+    const hub = new Hub(services);
+    options.prepare?.(app);
+    await addRoutes(app, services, hub, options.webDir);
+    opened.push(() => drain(app));
+    const url = await listen(app, settings);
+    const chores = startChores(services, hub, app.log);
+    opened.push(chores.stop);
+    return { url, services, chores, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

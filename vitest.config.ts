@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{contract,server}/**/*.test.ts'],
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    // Each file has its own server and database, so workers can keep their modules between files.
+    isolate: false,
+    // Far from UTC, so that code which relies on the machine's zone fails.
+    env: { TZ: 'Pacific/Auckland' },
+  },
+});
