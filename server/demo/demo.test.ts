@@ -1,0 +1,48 @@
+import { CATEGORIES, TABS } from '@campus/contract';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { signIn } from './client';
+import { startDemo } from './start';
+import { MODERATOR, STUDENTS } from './students';
+
+const said = [];
+let demo, maya;
+
+beforeAll(async () => {
+  const operatorSettings = { NODE_ENV: 'production', DATABASE_URL: 'not a URL', SMTP_URL: 'not a URL' };
+  demo = await startDemo({ env: { ...operatorSettings, PORT: '0' }, say: (line) => said.push(line) });
+  maya = await signIn(demo, STUDENTS.maya.email, 'A');
+}, 120_000);
+afterAll(() => demo?.close());
+
+const list = async (student, path) => (await student.get(path)).items;
+
+it('prints the code of a sign-in, and none from the seeding', () => {
+  const { email } = STUDENTS.maya;
+  expect(said.filter((line) => line.includes('code'))).toEqual([
+    `Sign-in code for ${email}: ${demo.codeFor(email)}`,
+  ]);
+});
+
+it.each(TABS)('has a card in every category of %s', async (tab) => {
+  const deck = await list(maya, `/listings?tab=${tab}&limit=100`);
+  expect(new Set(deck.map(({ category }) => category))).toEqual(new Set(CATEGORIES[tab]));
+});
+
+it('has events happening now, whatever the time of day', async () => {
+  expect((await list(maya, '/happening')).length).toBeGreaterThanOrEqual(3);
+});
+
+it('gives the suggested seller requests, a hold, a deal to confirm, one to rate, and a rating', async () => {
+  expect(await list(maya, '/requests?box=incoming')).toHaveLength(3);
+  expect((await list(maya, '/conversations')).slice(0, 3)).toMatchObject([
+    { held: true, unreadCount: 1, meetup: { place: 'Library entrance' } },
+    { dealDoneBy: [expect.any(String)], dealCompletedAt: null },
+    { dealCompletedAt: expect.any(String), myReview: null, unreadCount: 0 },
+  ]);
+  expect(await maya.get('/me')).toMatchObject({ ratingSum: 14, ratingCount: 3 });
+});
+
+it('gives the moderator an open report', async () => {
+  const moderator = await signIn(demo, STUDENTS[MODERATOR].email, 'A');
+  expect(await list(moderator, '/moderation')).toMatchObject([{ reason: 'scam', status: 'open' }]);
+});
