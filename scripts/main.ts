@@ -1,0 +1,55 @@
+import { build, buildServer, buildWeb, SERVER_PROGRAM } from './build';
+import { servePhone } from './phone';
+import { CommandError, forwardSignals, runNode, runTool, runTypeScript, say } from './processes';
+import { runSteps } from './steps';
+
+type Command = (args: string[]) => Promise<void>;
+
+/** Commands that work on throw-away data, to which an operator's `NODE_ENV=production` doesn't apply. */
+const forDevelopment =
+  (command: Command): Command =>
+  async (args) => {
+    delete process.env.NODE_ENV;
+    await buildServer();
+    await command(args);
+  };
+
+const COMMANDS: Record<string, Command> = {
+  start: async (args) => {
+    await build();
+    say('Starting the server.');
+    await runNode('The server', [SERVER_PROGRAM, ...args]);
+  },
+  moderator: async (args) => {
+    await buildServer();
+    await runNode('The moderator command', [SERVER_PROGRAM, 'moderator', ...args]);
+  },
+  phone: servePhone,
+  build: async () => {
+    await build();
+    say('dist/ is up to date.');
+  },
+  prepare: build,
+  format: (paths) => runTool('prettier', ['--write', '--log-level=warn', ...(paths.length ? paths : ['.'])]),
+  demo: forDevelopment(async (args) => {
+    await buildWeb();
+    await runTypeScript('server/demo/main.ts', args);
+  }),
+  // These two import server code, which loads only once the database client is generated.
+  test: forDevelopment(async (args) => runSteps((await import('./checks')).CHECKS, args)),
+  'check-package': forDevelopment(async () => (await import('./package/check')).checkPackage()),
+  bench: forDevelopment((args) => runTypeScript('bench/main.ts', args)),
+  faults: forDevelopment((args) => runTypeScript('e2e/faults/main.ts', args)),
+};
+
+const [name = '', ...args] = process.argv.slice(2);
+forwardSignals();
+try {
+  const command = COMMANDS[name];
+  if (!command) throw new CommandError(`Use one of: ${Object.keys(COMMANDS).join(', ')}.`);
+  await command(args);
+} catch (error) {
+  if (!(error instanceof CommandError)) throw error;
+  say(error.message);
+  process.exitCode = error.exitCode;
+}
