@@ -15,7 +15,8 @@ const APP = ['@campus/app', '**/app/**'];
 
 export default defineConfig([
   globalIgnores(['dist', 'data', '**/generated', '**/.expo', 'test-results']),
-  { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off' } },
+  // tsc checks imports, and knows the platform files and aliases that these rules don't.
+  { files: ['app/**'], extends: [expo], rules: { 'import/no-unresolved': 'off', 'import/namespace': 'off' } },
   { ignores: ['app/**'], extends: [typescript.configs.recommended] },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,0 +1,123 @@
+import { CLOSE_CODES, LIMITS, type ClientFrame, type MessageInput, type ServerFrame } from '@campus/contract';
+import { OFFLINE, type Outcome } from './client';
+import { backoff, type Pace } from './pace';
+
+export interface Receipt {
+  id: string;
+  seq: number;
+}
+
+interface SocketSetup {
+  serverUrl: string;
+  pace: Pace;
+  onOpen: () => void;
+  onFrame: (frame: ServerFrame) => void;
+  onLost: () => void;
+}
+
+type Timer = ReturnType<typeof setTimeout>;
+
+/** The connection to `/ws`: it reconnects with backoff, and gives up a line that has gone silent. */
+export class LiveSocket {
+  private token: string | null = null;
+  private line: WebSocket | null = null;
+  private failures = 0;
+  /** The next heartbeat while connected, and the next attempt while not. */
+  private nextStep?: Timer;
+  /** Runs while an answer is owed: to the handshake, or to a ping. */
+  private deadline?: Timer;
+  private readonly awaitingAck = new Map<string, (outcome: Outcome<Receipt>) => void>();
+
+  constructor(private readonly setup: SocketSetup) {}
+
+  /** Stays connected with this token from now on, or disconnects for null. */
+  use(token: string | null): void {
+    if (token === this.token) return;
+    this.token = token;
+    this.hangUp();
+    this.wake();
+  }
+
+  /** Connects now rather than after the backoff, or checks that the open line is still alive. */
+  wake(): void {
+    if (this.line?.readyState === WebSocket.OPEN) this.ping();
+    else if (!this.line && this.token) this.connect(this.token);
+  }
+
+  /** Sends a message and waits for its ack. Null if the socket can't carry it now. */
+  sendMessage(data: MessageInput & { conversationId: string }): Promise<Outcome<Receipt>> | null {
+    const frame = JSON.stringify({ type: 'message:send', data } satisfies ClientFrame);
+    // A UTF-16 unit takes up to three bytes, and an oversized frame would close the socket.
+    if (this.line?.readyState !== WebSocket.OPEN || frame.length * 3 > LIMITS.bodyBytes) return null;
+    this.line.send(frame);
+    return new Promise((resolve) => {
+      const timer = setTimeout(() => this.lose(), this.setup.pace.replyTimeout);
+      this.awaitingAck.set(data.clientId, (outcome) => {
+        clearTimeout(timer);
+        this.awaitingAck.delete(data.clientId);
+        resolve(outcome);
+      });
+    });
+  }
+
+  private connect(token: string): void {
+    clearTimeout(this.nextStep);
+    const line = new WebSocket(
+      `${this.setup.serverUrl.replace(/^http/, 'ws')}/ws?token=${encodeURIComponent(token)}`,
+    );
+    this.line = line;
+    this.expectAnswer();
+    line.onopen = () => {
+      this.heard();
+      this.setup.onOpen();
+    };
+    line.onmessage = ({ data }: MessageEvent<string>) => this.receive(JSON.parse(data) as ServerFrame);
+    // A close event follows every error.
+    line.onerror = () => undefined;
+    line.onclose = ({ code }) => (code === CLOSE_CODES.replaced ? this.hangUp() : this.lose());
+  }
+
+  private receive(frame: ServerFrame): void {
+    this.failures = 0;
+    this.heard();
+    if (frame.type === 'message:ack') this.awaitingAck.get(frame.data.clientId)?.({ data: frame.data });
+    if (frame.type === 'error') this.awaitingAck.get(frame.data.clientId ?? '')?.({ error: frame.data });
+    this.setup.onFrame(frame);
+  }
+
+  private heard(): void {
+    this.clearTimers();
+    this.nextStep = setTimeout(() => this.ping(), this.setup.pace.heartbeat);
+  }
+
+  private ping(): void {
+    this.line?.send(JSON.stringify({ type: 'ping' } satisfies ClientFrame));
+    this.expectAnswer();
+  }
+
+  private expectAnswer(): void {
+    this.deadline ??= setTimeout(() => this.lose(), this.setup.pace.replyTimeout);
+  }
+
+  private lose(): void {
+    this.hangUp();
+    this.nextStep = setTimeout(() => this.wake(), backoff(this.setup.pace, this.failures++));
+    this.setup.onLost();
+  }
+
+  private hangUp(): void {
+    this.clearTimers();
+    if (this.line) {
+      this.line.onopen = this.line.onmessage = this.line.onclose = null;
+      this.line.close();
+      this.line = null;
+    }
+    for (const settle of this.awaitingAck.values()) settle({ error: OFFLINE });
+  }
+
+  private clearTimers(): void {
+    clearTimeout(this.nextStep);
+    clearTimeout(this.deadline);
+    this.deadline = undefined;
+  }
+}

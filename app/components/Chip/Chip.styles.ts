@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
+  face: {
+    minHeight: sizes.chip,
+    paddingHorizontal: 14,
+    justifyContent: 'center',
+    borderRadius: sizes.round,
+    backgroundColor: colors.fill,
+  },
+  selected: { backgroundColor: colors.charcoal },
+});

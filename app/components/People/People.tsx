@@ -1,0 +1,61 @@
+import { ratingLabel, type Person } from '@campus/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useCollegeName } from '@/hooks/useRuntime';
+import { layout } from '@/theme/theme';
+import { counted } from '@/utils/times';
+import { Icon } from '../Icon/Icon';
+import { Avatar } from '../Photo/Thumb';
+import { Txt } from '../Txt/Txt';
+import { styles } from './People.styles';
+
+export function Rating({ person }: { person: Pick<Person, 'ratingSum' | 'ratingCount'> }): ReactElement {
+  return (
+    <View style={styles.rating}>
+      <Icon name={person.ratingCount > 0 ? 'star' : 'star-outline'} size={13} color="star" />
+      <Txt kind="small">{ratingLabel(person)}</Txt>
+    </View>
+  );
+}
+
+export function NameAndRating({ person }: { person: Person }): ReactElement {
+  return (
+    <View style={[layout.wrap, layout.shrink]}>
+      <Txt kind="strong" numberOfLines={1} style={layout.shrink}>
+        {person.displayName}
+      </Txt>
+      <Rating person={person} />
+    </View>
+  );
+}
+
+/** A student in a row: photo, name, rating and college. The large form heads a profile. */
+export function PersonSummary({ person, large }: { person: Person; large?: boolean }): ReactElement {
+  const { gradYear, ratingCount, raterCount } = person;
+  const about = [useCollegeName(person.college), gradYear && `Class of ${gradYear}`]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <View style={styles.summary}>
+      <Avatar photo={person.photoUrl} size={large ? 64 : 44} />
+      <View style={layout.fill}>
+        {large ? (
+          <>
+            <Txt kind="title">{person.displayName}</Txt>
+            <Rating person={person} />
+          </>
+        ) : (
+          <NameAndRating person={person} />
+        )}
+        <Txt kind="caption" color="muted">
+          {about}
+        </Txt>
+        {large && raterCount < ratingCount && (
+          <Txt kind="caption" color="muted">
+            {counted(ratingCount, 'rating')} from {counted(raterCount, 'student')}
+          </Txt>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: sizes.radius,
+    backgroundColor: colors.fill,
+  },
+  washed: { backgroundColor: colors.accentWash },
+  round: { borderRadius: sizes.round },
+  counter: {
+    position: 'absolute',
+    right: 12,
+    bottom: 12,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: sizes.round,
+    backgroundColor: colors.charcoal,
+    pointerEvents: 'none',
+  },
+  viewer: { flex: 1, backgroundColor: colors.viewer },
+  viewerButton: { borderRadius: sizes.round, backgroundColor: colors.charcoal },
+  close: { alignSelf: 'flex-end', margin: 12 },
+  steps: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    padding: 12,
+  },
+});

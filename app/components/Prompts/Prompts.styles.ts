@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { colors, shadows, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingVertical: 56,
+    backgroundColor: colors.scrim,
+  },
+  dialog: {
+    flexGrow: 0,
+    width: '100%',
+    maxWidth: 350,
+    borderRadius: sizes.cardRadius,
+    backgroundColor: colors.ground,
+  },
+  dialogContent: { gap: 8, padding: 20, paddingBottom: 8 },
+  choices: { gap: 8, marginTop: 10 },
+  toastLane: { position: 'absolute', left: sizes.gutter, right: sizes.gutter, pointerEvents: 'box-none' },
+  toast: {
+    justifyContent: 'center',
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: 12,
+    backgroundColor: colors.charcoal,
+    boxShadow: shadows.floating,
+  },
+});

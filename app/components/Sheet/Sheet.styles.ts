@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  lane: { pointerEvents: 'box-none' },
+  ground: {
+    borderTopLeftRadius: sizes.cardRadius,
+    borderTopRightRadius: sizes.cardRadius,
+    backgroundColor: colors.ground,
+  },
+  handle: { alignItems: 'center', paddingTop: 10, paddingBottom: 6 },
+  grip: { width: 40, height: 4, borderRadius: sizes.round, backgroundColor: colors.outline },
+  content: { gap: 12, paddingHorizontal: sizes.gutter },
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 14,
+    paddingHorizontal: 32,
+    paddingVertical: 32,
+  },
+  disc: {
+    width: 76,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: sizes.round,
+    backgroundColor: colors.accentWash,
+  },
+  roomy: { flexGrow: 1 },
+});

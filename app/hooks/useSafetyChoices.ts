@@ -1,0 +1,39 @@
+import { FORMER_STUDENT, type Person } from '@campus/contract';
+import { useNavigation } from '@react-navigation/native';
+import { safetyEndpoints } from '@/storage/cache/safetyEndpoints';
+import { askToConfirm, showToast, type Choice } from '@/utils/prompts';
+import { attempt } from './useAttempt';
+
+interface Setting {
+  conversationId?: string;
+  onBlocked?: () => void;
+}
+
+/** Gives the Block and Report entries of a menu about a student. */
+export function useSafetyChoices(): (person: Person, setting?: Setting) => Choice<() => unknown>[] {
+  const navigation = useNavigation();
+  const [block] = safetyEndpoints.useBlockMutation();
+
+  return ({ id, displayName: name }, { conversationId, onBlocked } = {}) => {
+    async function confirmBlock(): Promise<void> {
+      const effects =
+        'You won’t see each other’s listings or profiles, and your chats close for good. They aren’t told.';
+      if (
+        !(await askToConfirm(`Block ${name === FORMER_STUDENT ? 'this student' : name}?`, effects, 'Block'))
+      )
+        return;
+      if ((await attempt(block(id))) === undefined) return;
+      showToast(`${name} is blocked.`);
+      onBlocked?.();
+    }
+
+    return [
+      {
+        label: 'Report',
+        value: () =>
+          navigation.navigate('Report', { targetType: 'user', targetId: id, name, conversationId }),
+      },
+      { label: 'Block', value: confirmBlock, tone: 'danger' },
+    ];
+  };
+}

@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Photo } from '@/components/Photo/Photo';
+import { Touch } from '@/components/Touch/Touch';
+import { Txt } from '@/components/Txt/Txt';
+import { UnsentActions } from '@/components/UnsentActions/UnsentActions';
+import type { ChatLine } from '@/hooks/useMessages';
+import { useAppSelector, useIsOffline } from '@/hooks/useRuntime';
+import { layout } from '@/theme/theme';
+import { clockLabel } from '@/utils/times';
+import { styles } from './Bubble.styles';
+
+interface Props {
+  line: ChatLine;
+  sender: string;
+  /** "Sent" or "Seen", under the last sent message. */
+  receipt?: string;
+  onViewPhoto: (photo: string) => void;
+}
+
+export function Bubble({
+  line: { kind, text, photoUrl, sentAt, isMine, unsent },
+  sender,
+  receipt,
+  onViewPhoto,
+}: Props): ReactElement {
+  const isOffline = useIsOffline();
+  const upload = useAppSelector((state) => (photoUrl ? state.queue.uploads[photoUrl] : undefined));
+  if (kind === 'notice')
+    return (
+      <View style={styles.notice}>
+        <Txt kind="caption" style={layout.textCentered}>
+          {text}
+        </Txt>
+      </View>
+    );
+
+  const isStuck = unsent?.refusal || upload?.failure;
+  const progress = upload && !upload.url ? `Uploading ${Math.round(upload.progress * 100)}%` : 'Sending…';
+  const mark = unsent ? (isOffline || isStuck ? 'Unsent' : progress) : receipt;
+
+  return (
+    <View testID="message" style={[styles.message, isMine && styles.mine]}>
+      <View style={[styles.line, isMine && styles.myLine]}>
+        <View style={[styles.parts, isMine && styles.mine]}>
+          {photoUrl && (
+            <Touch
+              aria-label={`View photo from ${sender}`}
+              onPress={() => onViewPhoto(photoUrl)}
+              style={styles.photo}
+            >
+              <Photo photo={photoUrl} width={800} />
+            </Touch>
+          )}
+          {text && (
+            <View style={[styles.bubble, isMine && styles.myBubble]}>
+              <Txt selectable color={isMine ? 'ground' : 'text'} accessibilityHint={`From ${sender}`}>
+                {text}
+              </Txt>
+            </View>
+          )}
+        </View>
+        <View style={isMine && styles.mine}>
+          {mark && (
+            <Txt kind="barCaption" color={mark === 'Unsent' ? 'danger' : 'muted'}>
+              {mark}
+            </Txt>
+          )}
+          <Txt kind="barNote" color="muted">
+            {clockLabel(sentAt)}
+          </Txt>
+        </View>
+      </View>
+      {unsent && isStuck && <UnsentActions item={unsent} />}
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Conversation } from '@campus/contract';
+import type { ReactElement } from 'react';
+import { Platform, TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import { Button, IconButton } from '@/components/Button/Button';
+import { Photo } from '@/components/Photo/Photo';
+import { Problem } from '@/components/Txt/Txt';
+import { useBusy } from '@/hooks/useAttempt';
+import { useComposer } from '@/hooks/useComposer';
+import { colors, layout, textKinds } from '@/theme/theme';
+import { styles } from './ChatPage.styles';
+
+/** A phone's field grows by itself. A browser's starts at two rows and stays there, unless told. */
+const GROWING = Platform.OS === 'web' ? { rows: 1, style: { fieldSizing: 'content' } as object } : {};
+
+export function Composer({ chat }: { chat: Conversation }): ReactElement {
+  const { text, photo, error, canSend, setText, attach, detach, send } = useComposer(chat);
+  const [, runAlone] = useBusy();
+
+  // In a browser, Enter sends and Shift+Enter starts a new line.
+  function sendOnEnter(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    if (Platform.OS !== 'web' || key !== 'Enter' || shiftKey || isComposing) return;
+    event.preventDefault();
+    void runAlone(send);
+  }
+
+  return (
+    <View style={styles.composer}>
+      {photo && (
+        <View style={layout.row}>
+          <View style={styles.attachment}>
+            <Photo photo={photo} />
+          </View>
+          <Button small tone="outline" label="Remove photo" onPress={detach} />
+        </View>
+      )}
+      <Problem>{error}</Problem>
+      <View style={styles.composerRow}>
+        <IconButton
+          icon="camera-outline"
+          color="muted"
+          label="Take a photo"
+          onPress={() => attach('camera')}
+        />
+        <IconButton
+          icon="image-outline"
+          color="muted"
+          label="Add a photo"
+          onPress={() => attach('library')}
+        />
+        <TextInput
+          {...GROWING}
+          multiline
+          aria-label="Message"
+          placeholder="Message"
+          placeholderTextColor={colors.muted}
+          value={text}
+          onChangeText={setText}
+          onKeyPress={sendOnEnter}
+          style={[styles.input, textKinds.input.style, GROWING.style]}
+        />
+        <IconButton
+          icon="arrow-up"
+          color="ground"
+          label="Send"
+          disabled={!canSend}
+          onPress={() => runAlone(send)}
+          style={styles.send}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import { ratingClosesAt, reviewInput, TEXT_LIMITS, type Conversation } from '@campus/contract';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button/Button';
+import { Field, TextField } from '@/components/Field/Field';
+import { ListingLine } from '@/components/Listings/ListingStrip';
+import { PersonSummary } from '@/components/People/People';
+import { STARS } from '@/components/People/ReviewRow';
+import { FormBody } from '@/components/Screen/FormBody';
+import { Screen } from '@/components/Screen/Screen';
+import { Awaiting, EmptyNotice } from '@/components/States/States';
+import { Problem, Txt } from '@/components/Txt/Txt';
+import { attempt } from '@/hooks/useAttempt';
+import { useConversation } from '@/hooks/useConversation';
+import { useFields } from '@/hooks/useFields';
+import { useNow } from '@/hooks/useNow';
+import { chatEndpoints } from '@/storage/cache/chatEndpoints';
+import { layout } from '@/theme/theme';
+import type { PageProps } from '@/types/navigation';
+import { counted, timeLeftLabel } from '@/utils/times';
+
+function RateForm({ chat }: { chat: Conversation }): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { id, other, listing, myReview, dealCompletedAt } = chat;
+  const form = useFields({ stars: myReview?.stars ?? 0, comment: myReview?.comment ?? '' });
+  const [rate] = chatEndpoints.useRateMutation();
+  const { stars } = form.values;
+
+  if (!dealCompletedAt)
+    return <EmptyNotice icon="star-outline" text="Rating opens once you have both marked the deal done." />;
+  const closesAt = ratingClosesAt(dealCompletedAt);
+  if (closesAt <= now)
+    return <EmptyNotice icon="star-outline" text="The time to rate this deal has passed." />;
+
+  async function save(): Promise<void> {
+    const review = form.check(reviewInput, { conversationId: id });
+    if (review && (await attempt(rate({ reviewId: myReview?.id, review }), form.refuse))) navigation.goBack();
+  }
+
+  return (
+    <FormBody
+      footer={
+        <>
+          <Problem>{form.problem}</Problem>
+          <Button label={myReview ? 'Save rating' : 'Send rating'} onPress={save} />
+        </>
+      }
+    >
+      <PersonSummary person={other} />
+      <View style={layout.panel}>
+        <ListingLine listing={listing} />
+      </View>
+      <Field label="How did it go?" error={form.errors.stars}>
+        <View role="radiogroup" aria-label="Stars" style={layout.row}>
+          {STARS.map((star) => (
+            <IconButton
+              key={star}
+              role="radio"
+              aria-checked={star === stars}
+              icon={star <= stars ? 'star' : 'star-outline'}
+              size={40}
+              color="star"
+              label={counted(star, 'star')}
+              onPress={() => form.set({ stars: star })}
+            />
+          ))}
+        </View>
+      </Field>
+      <TextField label="Comment" optional multiline max={TEXT_LIMITS.comment.max} {...form.bind('comment')} />
+      <Txt kind="caption" color="muted">
+        {timeLeftLabel(closesAt, now)} to rate or edit. Your rating shows on their profile.
+      </Txt>
+    </FormBody>
+  );
+}
+
+export function RatePage({ route }: PageProps<'Rate'>): ReactElement {
+  const { chat, error, refetch } = useConversation(route.params.id);
+  return (
+    <Screen title="Rate">
+      {chat ? <RateForm key={chat.myReview?.id} chat={chat} /> : <Awaiting error={error} onRetry={refetch} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { listingEndsAt, MINUTE, type Listing } from '@campus/contract';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { BadgeLook } from '@/components/Badge/Badge';
+import { Button } from '@/components/Button/Button';
+import { ListingList } from '@/components/Listings/ListingList';
+import { Screen } from '@/components/Screen/Screen';
+import { EmptyNotice } from '@/components/States/States';
+import { useNow } from '@/hooks/useNow';
+import { itemsOf } from '@/storage/cache/base';
+import { listingEndpoints } from '@/storage/cache/listingEndpoints';
+
+export function HappeningPage(): ReactElement {
+  const navigation = useNavigation();
+  const now = useNow();
+  // Events enter and leave the list as time passes, which no socket event announces.
+  const query = listingEndpoints.useHappeningInfiniteQuery(undefined, {
+    skip: !useIsFocused(),
+    pollingInterval: MINUTE,
+  });
+  const shown = { ...query, currentData: query.data };
+  const events = itemsOf(query.data).filter((event) => (listingEndsAt(event) ?? Infinity) > now);
+  const badgeOf = ({ eventStart }: Listing): BadgeLook | null =>
+    eventStart && Date.parse(eventStart) <= now ? { label: 'On now', color: 'hold' } : null;
+
+  return (
+    <Screen isTab title="Happening Now">
+      <ListingList
+        query={shown}
+        items={events}
+        badgeOf={badgeOf}
+        empty={
+          <EmptyNotice icon="flash-outline" text="Nothing is on in the next 24 hours.">
+            <Button label="Post an event" onPress={() => navigation.navigate('Post', { tab: 'events' })} />
+          </EmptyNotice>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { colors, shadows, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  card: { borderRadius: sizes.cardRadius, backgroundColor: colors.ground },
+  raised: { boxShadow: shadows.card },
+  clip: { flex: 1, overflow: 'hidden', borderRadius: sizes.cardRadius },
+  picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.fill },
+  unpictured: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 14,
+    padding: 24,
+    backgroundColor: colors.accentWash,
+  },
+  blurb: { flexShrink: 1, maxWidth: '100%' },
+  offline: { position: 'absolute', left: 12, bottom: 14 },
+  words: { gap: 4, paddingHorizontal: sizes.gutter, paddingVertical: 12 },
+  spread: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+  seller: { marginTop: 6, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.divider },
+  stamp: {
+    position: 'absolute',
+    top: 28,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    borderRadius: 10,
+    pointerEvents: 'none',
+  },
+  save: { left: 20, backgroundColor: colors.accent, transform: [{ rotate: '-10deg' }] },
+  skip: { right: 20, backgroundColor: colors.charcoal, transform: [{ rotate: '10deg' }] },
+});

@@ -1,0 +1,179 @@
+import { priceLabel, ratingLabel, type Listing, type SwipeDirection } from '@campus/contract';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useWindowDimensions,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native';
+import {
+  GestureDetector,
+  useExclusiveGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withSpring,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Txt } from '@/components/Txt/Txt';
+import { layout, sizes } from '@/theme/theme';
+import { photoStepOf, swipeVerdict } from '@/utils/swiping';
+import { CardFace } from './CardFace';
+import { styles } from './SwipeCard.styles';
+
+export const EXIT_MS = 220;
+const SPRING = { duration: 350, dampingRatio: 0.75 };
+const DRAG_SLOP = 8;
+const READER_ACTIONS = [
+  { name: 'activate', label: 'Open' },
+  { name: 'skip', label: 'Skip' },
+  { name: 'save', label: 'Save' },
+  { name: 'undo', label: 'Undo' },
+];
+
+export interface CardActions {
+  onSwipe: (direction: SwipeDirection, id: string) => void;
+  onOpen: () => void;
+  onUndo: () => void;
+}
+
+interface Props extends CardActions {
+  listing: Listing;
+  /** 0 for the top card. */
+  depth: number;
+  enterFrom?: SwipeDirection;
+  exitTo?: SwipeDirection;
+}
+
+/** "Save" or "Skip", showing more the further the card is dragged that way. */
+function Stamp({ x, direction }: { x: SharedValue<number>; direction: SwipeDirection }): ReactElement {
+  const isSave = direction === 'right';
+  const fade = useAnimatedStyle(() => ({
+    opacity: interpolate(isSave ? x.get() : -x.get(), [16, 80], [0, 1], 'clamp'),
+  }));
+  return (
+    <Animated.View aria-hidden style={[styles.stamp, isSave ? styles.save : styles.skip, fade]}>
+      <Txt kind="hero" color="ground">
+        {isSave ? 'Save' : 'Skip'}
+      </Txt>
+    </Animated.View>
+  );
+}
+
+export function SwipeCard({
+  listing,
+  depth,
+  enterFrom,
+  exitTo,
+  onSwipe,
+  onOpen,
+  onUndo,
+}: Props): ReactElement {
+  const { id, title, owner, photoUrls } = listing;
+  const width = Math.min(useWindowDimensions().width, sizes.column);
+  const isCalm = useReducedMotion();
+  const isTop = depth === 0 && !exitTo;
+  const offstage = 1.4 * width;
+  const x = useSharedValue(enterFrom ? (enterFrom === 'right' ? offstage : -offstage) : 0);
+  const y = useSharedValue(0);
+  const sink = useSharedValue(Math.min(depth, 1));
+  const photoHeight = useRef(0);
+  const [photoIndex, setPhotoIndex] = useState(0);
+
+  useEffect(() => {
+    sink.set(withTiming(Math.min(depth, 1), { duration: 160 }));
+  }, [depth, sink]);
+
+  useEffect(() => {
+    if (exitTo) x.set(withTiming(exitTo === 'right' ? offstage : -offstage, { duration: EXIT_MS }));
+    else [x, y].filter((axis) => axis.get() !== 0).forEach((axis) => axis.set(withSpring(0, SPRING)));
+  }, [exitTo, offstage, x, y]);
+
+  const pan = usePanGesture({
+    testID: `drag ${id}`,
+    enabled: isTop,
+    minDistance: DRAG_SLOP,
+    onUpdate: ({ translationX, translationY }) => {
+      'worklet';
+      x.set(translationX);
+      y.set(translationY / 3);
+    },
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
+      'worklet';
+      const direction = canceled ? null : swipeVerdict(translationX, velocityX, width);
+      if (direction) {
+        // The card flies on at once, without waiting for the JavaScript thread.
+        x.set(withTiming(direction === 'right' ? offstage : -offstage, { duration: EXIT_MS }));
+        scheduleOnRN(onSwipe, direction, id);
+      } else {
+        x.set(withSpring(0, SPRING));
+        y.set(withSpring(0, SPRING));
+      }
+    },
+  });
+  const tap = useTapGesture({
+    testID: `tap ${id}`,
+    enabled: isTop,
+    maxDistance: DRAG_SLOP,
+    runOnJS: true,
+    onActivate: (touch) => {
+      const step =
+        photoUrls.length > 1 ? photoStepOf(touch, width - 2 * sizes.gutter, photoHeight.current) : 0;
+      if (step === 0) onOpen();
+      else setPhotoIndex((index) => (index + step + photoUrls.length) % photoUrls.length);
+    },
+  });
+  const gesture = useExclusiveGestures(pan, tap);
+
+  const motion = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: x.get() },
+      { translateY: y.get() + 24 * sink.get() },
+      { rotate: `${isCalm ? 0 : (x.get() / width) * 14}deg` },
+      { scale: 1 - 0.05 * sink.get() },
+    ],
+  }));
+
+  function act({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') onOpen();
+    else if (actionName === 'undo') onUndo();
+    else onSwipe(actionName === 'save' ? 'right' : 'left', id);
+  }
+
+  // In a browser, keyboards and screen readers click with a `detail` of 0. Pointers go through the tap gesture.
+  const openByKey = ({ nativeEvent }: GestureResponderEvent): void =>
+    void ('detail' in nativeEvent && nativeEvent.detail === 0 && onOpen());
+  const description = `${title}, ${priceLabel(listing)}, from ${owner.displayName}, rated ${ratingLabel(owner)}`;
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <Animated.View
+        aria-hidden={!isTop}
+        style={[layout.cover, styles.card, depth < 2 && styles.raised, !isTop && layout.untouchable, motion]}
+      >
+        <View
+          testID={isTop ? 'top-card' : undefined}
+          role="button"
+          accessible
+          tabIndex={isTop ? 0 : -1}
+          aria-label={description}
+          accessibilityActions={READER_ACTIONS}
+          onAccessibilityAction={act}
+          onClick={openByKey}
+          style={styles.clip}
+        >
+          <CardFace listing={listing} photoIndex={photoIndex} photoHeight={photoHeight} />
+        </View>
+        <Stamp x={x} direction="right" />
+        <Stamp x={x} direction="left" />
+      </Animated.View>
+    </GestureDetector>
+  );
+}

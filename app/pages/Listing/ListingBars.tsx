@@ -1,0 +1,90 @@
+import { isOpenListing } from '@campus/contract';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button/Button';
+import { RequestSheet } from '@/components/RequestSheet/RequestSheet';
+import { BottomBar } from '@/components/Screen/Screen';
+import { Txt } from '@/components/Txt/Txt';
+import { UnsentActions } from '@/components/UnsentActions/UnsentActions';
+import { useEnqueue } from '@/hooks/useAttempt';
+import type { ListingView } from '@/hooks/useListing';
+import { useOwnerActions } from '@/hooks/useOwnerActions';
+import { layout } from '@/theme/theme';
+
+type Props = ListingView & { listing: NonNullable<ListingView['listing']> };
+
+export function VisitorBar({ listing, unsentRequest }: Props): ReactElement {
+  const navigation = useNavigation();
+  const enqueue = useEnqueue();
+  const [isAsking, setAsking] = useState(false);
+  const { id, title, saved, myRequest } = listing;
+  const showOutgoing = (): void =>
+    navigation.navigate('Tabs', { screen: 'Requests', params: { box: 'outgoing' } }, { pop: true });
+
+  function mainAction(): Pick<Parameters<typeof Button>[0], 'label' | 'onPress' | 'tone' | 'disabled'> {
+    const chatId = myRequest?.conversationId;
+    if (chatId)
+      return {
+        label: 'Open chat',
+        onPress: () => navigation.navigate('Chat', { id: chatId }, { pop: true }),
+      };
+    if (myRequest)
+      return {
+        label: myRequest.status === 'sent' ? 'Request sent' : 'Request declined',
+        tone: 'outline',
+        onPress: showOutgoing,
+      };
+    if (unsentRequest) return { label: 'Request unsent', tone: 'outline', onPress: showOutgoing };
+    const isOpen = isOpenListing(listing);
+    return {
+      label: isOpen ? 'Request to connect' : 'No longer available',
+      disabled: !isOpen,
+      onPress: () => setAsking(true),
+    };
+  }
+
+  return (
+    <BottomBar>
+      <View style={layout.row}>
+        <IconButton
+          icon={saved ? 'heart' : 'heart-outline'}
+          size={28}
+          color="accent"
+          label={saved ? 'Remove from saved' : 'Save'}
+          onPress={() => enqueue({ kind: 'save', listingId: id, title, saved: !saved })}
+        />
+        <Button {...mainAction()} style={layout.fill} />
+      </View>
+      {isAsking && <RequestSheet listing={listing} onClose={() => setAsking(false)} />}
+    </BottomBar>
+  );
+}
+
+export function OwnerBar({ listing, unsentContent }: Props): ReactElement {
+  const navigation = useNavigation();
+  const { complete, release, remove } = useOwnerActions(listing);
+  const isOpen = isOpenListing(listing);
+  const isOnServer = unsentContent?.write.kind !== 'post';
+
+  return (
+    <BottomBar>
+      {unsentContent && <UnsentActions item={unsentContent} />}
+      {listing.status === 'removed' && <Txt color="muted">A moderator removed this listing.</Txt>}
+      {isOnServer && (
+        <View style={layout.wrap}>
+          {isOpen && (
+            <Button small tone="outline" icon="checkmark" label="Mark completed" onPress={complete} />
+          )}
+          {listing.status === 'pending' && (
+            <Button small tone="outline" label="Release hold" onPress={release} />
+          )}
+          <Button small tone="danger" icon="trash-outline" label="Delete" onPress={remove} />
+        </View>
+      )}
+      {isOpen && (
+        <Button label="Edit" onPress={() => navigation.navigate('EditListing', { id: listing.id })} />
+      )}
+    </BottomBar>
+  );
+}

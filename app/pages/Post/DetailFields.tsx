@@ -1,0 +1,81 @@
+import { listingKind, pricingTypeSchema, ROOM_TYPES, TEXT_LIMITS, type PricingType } from '@campus/contract';
+import type { ReactElement } from 'react';
+import { ChipChoice } from '@/components/Chip/Chip';
+import { Field, TextField } from '@/components/Field/Field';
+import { PickerField } from '@/components/Field/PickerField';
+import { TimeField } from '@/components/Field/TimeField';
+import { Txt } from '@/components/Txt/Txt';
+import type { Fields } from '@/hooks/useFields';
+import type { PostFields } from '@/utils/postFields';
+
+interface Props {
+  form: Fields<PostFields>;
+}
+
+const PRICING_LABELS: Record<PricingType, string> = {
+  price: 'For a price',
+  free: 'Free',
+  trade: 'Trade only',
+};
+const PHRASE = TEXT_LIMITS.phrase.max;
+
+/** The fields that only events, housing and rides have. */
+export function KindFields({ form }: Props): ReactElement | null {
+  switch (listingKind(form.values)) {
+    case 'event':
+      return (
+        <>
+          <TimeField key="eventStart" label="Starts" mode="moment" {...form.bind('eventStart')} />
+          <TimeField key="eventEnd" label="Ends" mode="moment" optional {...form.bind('eventEnd')} />
+          <TextField label="Place" max={PHRASE} {...form.bind('place')} />
+        </>
+      );
+    case 'housing': {
+      const roomTypes = [...new Set(['', ...ROOM_TYPES, form.values.roomType])].map((value) => ({
+        value,
+        label: value || 'Choose…',
+      }));
+      return (
+        <>
+          <TextField label="Monthly rent" placeholder="$" inputMode="decimal" {...form.bind('rentUsd')} />
+          <TimeField key="moveIn" label="Move-in date" mode="day" {...form.bind('moveIn')} />
+          <PickerField label="Room type" options={roomTypes} {...form.bind('roomType')} />
+        </>
+      );
+    }
+    case 'ride':
+      return (
+        <>
+          <TimeField key="departAt" label="Departure" mode="moment" {...form.bind('departAt')} />
+          <TextField label="Destination" max={PHRASE} {...form.bind('destination')} />
+        </>
+      );
+    case 'plain':
+      return null;
+  }
+}
+
+export function PricingFields({ form }: Props): ReactElement | null {
+  const { tab, category, pricingType } = form.values;
+  if (tab === 'housing') return null;
+  if (category === 'free')
+    return <Txt color="muted">Everything in this category is given away for free.</Txt>;
+  return (
+    <>
+      <Field label="Offer it">
+        <ChipChoice
+          label="Offer it"
+          options={pricingTypeSchema.options}
+          labelOf={(type) => PRICING_LABELS[type]}
+          {...form.bind('pricingType')}
+        />
+      </Field>
+      {pricingType === 'price' && (
+        <TextField label="Price" placeholder="$" inputMode="decimal" {...form.bind('priceUsd')} />
+      )}
+      {pricingType !== 'free' && (
+        <TextField label="Wants in trade" optional max={PHRASE} {...form.bind('wantsInTrade')} />
+      )}
+    </>
+  );
+}

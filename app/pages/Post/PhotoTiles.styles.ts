@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  tile: {
+    width: 82,
+    height: 82,
+    overflow: 'hidden',
+    borderRadius: sizes.radius,
+    backgroundColor: colors.fill,
+  },
+  source: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.ground,
+  },
+  veil: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  retry: { paddingVertical: 8, textAlign: 'center', backgroundColor: colors.danger },
+  remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: 4 },
+  removeDisc: { padding: 3, borderRadius: sizes.round, backgroundColor: colors.charcoal },
+});

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Button } from '@/components/Button/Button';
+import { SwitchRow } from '@/components/Field/SwitchRow';
+import { MenuRow } from '@/components/MenuRow/MenuRow';
+import { PersonSummary } from '@/components/People/People';
+import { ReviewRow } from '@/components/People/ReviewRow';
+import { Screen } from '@/components/Screen/Screen';
+import { Heading, Txt } from '@/components/Txt/Txt';
+import { attempt } from '@/hooks/useAttempt';
+import { useLeaving } from '@/hooks/useLeaving';
+import { useNow } from '@/hooks/useNow';
+import { useAccount } from '@/hooks/useRuntime';
+import { accountEndpoints } from '@/storage/cache/accountEndpoints';
+import { itemsOf } from '@/storage/cache/base';
+import { layout } from '@/theme/theme';
+import { styles } from './Profile.styles';
+
+const RECENT_REVIEWS = 2;
+
+function Group({ caption, children }: { caption: string; children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.group, layout.ruled]}>
+      <Heading kind="small" color="muted" style={styles.caption}>
+        {caption}
+      </Heading>
+      {children}
+    </View>
+  );
+}
+
+export function OwnProfilePage(): ReactElement {
+  const { navigate } = useNavigation();
+  const account = useAccount();
+  const now = useNow();
+  const { signOut, deleteAccount } = useLeaving();
+  const [updateProfile] = accountEndpoints.useUpdateProfileMutation();
+  const reviews = itemsOf(accountEndpoints.useReviewsInfiniteQuery(account.id).data).slice(0, RECENT_REVIEWS);
+
+  return (
+    <Screen
+      isTab
+      title="Profile"
+      actions={<Button small tone="link" label="Edit" onPress={() => navigate('EditProfile')} />}
+    >
+      <ScrollView>
+        <View style={[layout.padded, layout.ruled]}>
+          <PersonSummary large person={{ ...account, displayName: account.displayName ?? '' }} />
+        </View>
+        {reviews.map((review) => (
+          <ReviewRow key={review.id} review={review} now={now} />
+        ))}
+        <Group caption="My activity">
+          <MenuRow label="My Listings" onPress={() => navigate('MyListings')} />
+          <MenuRow label="Saved" onPress={() => navigate('Saved')} />
+          <MenuRow label="Past deals" onPress={() => navigate('PastDeals')} />
+          <MenuRow
+            label="My reviews and public profile"
+            onPress={() => navigate('Person', { id: account.id })}
+          />
+        </Group>
+        <Group caption="Safety">
+          {account.role === 'moderator' && (
+            <MenuRow label="Moderation" onPress={() => navigate('Moderation')} />
+          )}
+          <MenuRow label="Blocked students" onPress={() => navigate('Blocked')} />
+          <MenuRow label="Community rules" onPress={() => navigate('Rules')} />
+        </Group>
+        <Group caption="Account">
+          <Txt color="muted">{account.email}</Txt>
+          <SwitchRow
+            label="Email me what I miss"
+            value={account.emailUpdates}
+            onChange={(emailUpdates) => attempt(updateProfile({ emailUpdates }))}
+          />
+          <MenuRow label="Sign out" onPress={signOut} />
+          <MenuRow label="Delete account" color="danger" onPress={deleteAccount} />
+        </Group>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,114 @@
+import { profileInput, TEXT_LIMITS } from '@campus/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '@/components/Button/Button';
+import { CollegeField } from '@/components/Field/CollegeField';
+import { TextField } from '@/components/Field/Field';
+import { Avatar } from '@/components/Photo/Thumb';
+import { FormBody } from '@/components/Screen/FormBody';
+import { Screen } from '@/components/Screen/Screen';
+import { Problem } from '@/components/Txt/Txt';
+import { attempt } from '@/hooks/useAttempt';
+import { useFields } from '@/hooks/useFields';
+import { useLeaving } from '@/hooks/useLeaving';
+import { usePhotoPicking } from '@/hooks/usePhotoPicking';
+import { useAccount, useRuntime } from '@/hooks/useRuntime';
+import { accountEndpoints } from '@/storage/cache/accountEndpoints';
+import { layout } from '@/theme/theme';
+import type { PageProps } from '@/types/navigation';
+import type { PhotoOrigin } from '@/utils/device/pickPhotos';
+import { styles } from './Profile.styles';
+
+function ProfileForm({ submitLabel, onSaved }: { submitLabel: string; onSaved?: () => void }): ReactElement {
+  const { displayName, photoUrl, college, gradYear } = useAccount();
+  const { photos } = useRuntime();
+  const pick = usePhotoPicking();
+  const form = useFields({
+    displayName: displayName ?? '',
+    photoUrl,
+    college,
+    gradYear: String(gradYear ?? ''),
+  });
+  const [updateProfile] = accountEndpoints.useUpdateProfileMutation();
+  const photo = form.values.photoUrl;
+  accountEndpoints.useConfigQuery();
+
+  async function choosePhoto(origin: PhotoOrigin): Promise<void> {
+    const [picked] = await pick(origin, 1);
+    if (picked) form.set({ photoUrl: picked });
+  }
+
+  async function save(): Promise<void> {
+    const input = form.check(profileInput, { photoUrl: null });
+    if (!input) return;
+    const uploaded = photo ? await photos.upload(photo) : { data: null, error: undefined };
+    if (uploaded.error)
+      return form.refuse({ ...uploaded.error, fields: { photoUrl: uploaded.error.message } });
+    if (await attempt(updateProfile({ ...input, photoUrl: uploaded.data }), form.refuse)) onSaved?.();
+  }
+
+  return (
+    <FormBody
+      footer={
+        <>
+          <Problem>{form.problem}</Problem>
+          <Button label={submitLabel} onPress={save} />
+        </>
+      }
+    >
+      <View style={styles.portrait}>
+        <Avatar photo={photo} size={96} />
+        <View style={[layout.wrap, layout.centered]}>
+          <Button
+            small
+            tone="outline"
+            icon="images-outline"
+            label="Choose photo"
+            onPress={() => choosePhoto('library')}
+          />
+          <Button
+            small
+            tone="outline"
+            icon="camera-outline"
+            label="Take photo"
+            onPress={() => choosePhoto('camera')}
+          />
+          {photo && (
+            <Button small tone="link" label="Remove photo" onPress={() => form.set({ photoUrl: null })} />
+          )}
+        </View>
+        <Problem>{form.errors.photoUrl}</Problem>
+      </View>
+      <TextField
+        label="Display name"
+        autoComplete="name"
+        autoCapitalize="words"
+        max={TEXT_LIMITS.displayName.max}
+        {...form.bind('displayName')}
+      />
+      <CollegeField {...form.bind('college')} />
+      <TextField label="Graduation year" optional inputMode="numeric" {...form.bind('gradYear')} />
+    </FormBody>
+  );
+}
+
+export function ProfileSetupPage(): ReactElement {
+  const { signOut } = useLeaving();
+  return (
+    <Screen
+      hideBack
+      title="Your profile"
+      actions={<IconButton icon="log-out-outline" label="Sign out" onPress={signOut} />}
+    >
+      <ProfileForm submitLabel="Continue" />
+    </Screen>
+  );
+}
+
+export function EditProfilePage({ navigation }: PageProps<'EditProfile'>): ReactElement {
+  return (
+    <Screen title="Edit profile">
+      <ProfileForm submitLabel="Save" onSaved={() => navigation.goBack()} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { LIMITS, REPORT_REASONS, reportInput, TEXT_LIMITS, type ReportInput } from '@campus/contract';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button/Button';
+import { ChipChoice } from '@/components/Chip/Chip';
+import { Field, TextField } from '@/components/Field/Field';
+import { FormBody } from '@/components/Screen/FormBody';
+import { Screen } from '@/components/Screen/Screen';
+import { Problem, Txt } from '@/components/Txt/Txt';
+import { attempt } from '@/hooks/useAttempt';
+import { useFields } from '@/hooks/useFields';
+import { safetyEndpoints } from '@/storage/cache/safetyEndpoints';
+import { layout } from '@/theme/theme';
+import type { PageProps } from '@/types/navigation';
+import { showToast } from '@/utils/prompts';
+import { capitalized } from '@/utils/wording';
+
+export function ReportFormPage({ route, navigation }: PageProps<'Report'>): ReactElement {
+  const { name, ...target } = route.params;
+  const form = useFields({ reason: null as ReportInput['reason'] | null, detail: '' });
+  const [report] = safetyEndpoints.useReportMutation();
+
+  async function send(): Promise<void> {
+    const input = form.check(reportInput, target);
+    if (!input || !(await attempt(report(input), form.refuse))) return;
+    showToast('Thanks. A moderator will look at your report.');
+    navigation.goBack();
+  }
+
+  return (
+    <Screen title="Report">
+      <FormBody
+        footer={
+          <>
+            <Problem>{form.problem}</Problem>
+            <Button label="Send report" onPress={send} />
+          </>
+        }
+      >
+        <View style={layout.panel}>
+          <Txt kind="caption" color="muted">
+            {target.targetType === 'user' ? 'Student' : 'Listing'}
+          </Txt>
+          <Txt kind="strong">{name}</Txt>
+        </View>
+        <Field label="Reason" error={form.errors.reason}>
+          <ChipChoice
+            label="Reason"
+            options={REPORT_REASONS}
+            labelOf={capitalized}
+            {...form.bind('reason')}
+          />
+        </Field>
+        <TextField
+          label="What happened"
+          optional
+          multiline
+          max={TEXT_LIMITS.reportDetail.max}
+          {...form.bind('detail')}
+        />
+        <Txt kind="caption" color="muted">
+          Only moderators see who sent a report.
+          {target.conversationId && ` They also get this chat’s last ${LIMITS.reportedMessages} messages.`}
+        </Txt>
+      </FormBody>
+    </Screen>
+  );
+}

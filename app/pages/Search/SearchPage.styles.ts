@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+import { colors, sizes } from '@/theme/theme';
+
+export const styles = StyleSheet.create({
+  field: {
+    minHeight: sizes.target,
+    paddingHorizontal: 12,
+    borderRadius: 8,
+    color: colors.text,
+    backgroundColor: colors.fill,
+  },
+  recents: { padding: sizes.gutter, paddingRight: 6, gap: 4 },
+});

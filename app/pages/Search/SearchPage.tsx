@@ -1,0 +1,107 @@
+import { listingQuery } from '@campus/contract';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, TextInput, View } from 'react-native';
+import { Button, IconButton } from '@/components/Button/Button';
+import { FilterButton } from '@/components/FilterSheet/FilterSheet';
+import { Icon } from '@/components/Icon/Icon';
+import { AboveKeyboard } from '@/components/Keyboard/Keyboard';
+import { ListingList } from '@/components/Listings/ListingList';
+import { Screen } from '@/components/Screen/Screen';
+import { EmptyNotice, Roomy } from '@/components/States/States';
+import { Touch } from '@/components/Touch/Touch';
+import { Heading, Txt } from '@/components/Txt/Txt';
+import { useFilters } from '@/hooks/useFilterForm';
+import { useAppDispatch, useAppSelector } from '@/hooks/useRuntime';
+import { useSettled } from '@/hooks/useSettled';
+import { listingEndpoints } from '@/storage/cache/listingEndpoints';
+import { choicesSlice } from '@/storage/slices/choicesSlice';
+import { colors, layout, textKinds } from '@/theme/theme';
+import { activeFilterCount, NO_FILTERS } from '@/utils/filtering';
+import { styles } from './SearchPage.styles';
+
+function RecentSearches({ onChoose }: { onChoose: (text: string) => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { recentSearches, tab } = useAppSelector((state) => state.choices);
+  if (recentSearches.length === 0)
+    return (
+      <Roomy>
+        <EmptyNotice icon="search-outline" text={`Search the titles and descriptions of ${tab}.`} />
+      </Roomy>
+    );
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.recents}>
+      <Heading>Recent searches</Heading>
+      {recentSearches.map((text) => (
+        <View key={text} style={layout.row}>
+          <Touch onPress={() => onChoose(text)} style={[layout.fill, layout.row]}>
+            <Icon name="time-outline" size={18} color="muted" />
+            <Txt kind="input" numberOfLines={1} style={layout.fill}>
+              {text}
+            </Txt>
+          </Touch>
+          <IconButton
+            icon="close"
+            size={18}
+            color="muted"
+            label={`Remove ${text}`}
+            onPress={() => dispatch(choicesSlice.actions.searchForgotten(text))}
+          />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+export function SearchPage(): ReactElement {
+  const dispatch = useAppDispatch();
+  const tab = useAppSelector((state) => state.choices.tab);
+  const [filters, setFilters] = useFilters(tab);
+  const [text, setText] = useState('');
+  const parsed = listingQuery.safeParse({ tab, q: useSettled(text) });
+  const q = parsed.data?.q;
+  const query = listingEndpoints.useSearchInfiniteQuery(q ? { tab, ...filters, q } : skipToken);
+  const remember = (): void => void (q && dispatch(choicesSlice.actions.searched(q)));
+  const isFiltered = activeFilterCount(filters) > 0;
+
+  const field = (
+    <View role="heading" aria-level={1} aria-label="Search">
+      <TextInput
+        autoFocus
+        aria-label={`Search ${tab}`}
+        placeholder={`Search ${tab}`}
+        placeholderTextColor={colors.muted}
+        inputMode="search"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={remember}
+        style={[styles.field, textKinds.input.style]}
+      />
+    </View>
+  );
+  const empty = (
+    <EmptyNotice
+      icon="search-outline"
+      text={`No ${tab} match “${q}”${isFiltered ? ' with your filters' : ''}. Try fewer words.`}
+    >
+      {isFiltered && <Button tone="outline" label="Clear filters" onPress={() => setFilters(NO_FILTERS)} />}
+    </EmptyNotice>
+  );
+
+  return (
+    <Screen heading={field} actions={<FilterButton tab={tab} />}>
+      <AboveKeyboard>
+        {parsed.error && (
+          <EmptyNotice icon="alert-circle-outline" text={parsed.error.issues[0]?.message ?? ''} />
+        )}
+        {parsed.success &&
+          (q ? (
+            <ListingList query={query} empty={empty} onOpen={remember} />
+          ) : (
+            <RecentSearches onChoose={setText} />
+          ))}
+      </AboveKeyboard>
+    </Screen>
+  );
+}

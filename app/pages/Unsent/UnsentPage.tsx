@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/Screen/Screen';
+import { EmptyNotice } from '@/components/States/States';
+import { Txt } from '@/components/Txt/Txt';
+import { UnsentActions } from '@/components/UnsentActions/UnsentActions';
+import { useAppSelector } from '@/hooks/useRuntime';
+import type { QueueItem, Write } from '@/storage/queue/writes';
+import { layout } from '@/theme/theme';
+
+/** What kind of thing a write is, and what it says. */
+function describe(write: Write): [string, string] {
+  switch (write.kind) {
+    case 'post':
+      return ['New listing', write.content.title];
+    case 'edit':
+      return ['Edit', write.content.title];
+    case 'message':
+      return [`Message to ${write.recipient}`, write.text ?? 'Photo'];
+    case 'request':
+      return ['Request', write.title];
+    case 'swipe':
+      return [write.direction === 'right' ? 'Save' : 'Skip', write.title];
+    case 'undo':
+      return ['Undo', write.title];
+    case 'save':
+      return [write.saved ? 'Save' : 'Remove from saved', write.title];
+  }
+}
+
+function UnsentRow({ item }: { item: QueueItem }): ReactElement {
+  const [kind, text] = describe(item.write);
+  return (
+    <View style={[layout.padded, layout.tight, layout.ruled]}>
+      <Txt kind="caption" color="muted">
+        {kind}
+      </Txt>
+      <Txt kind="strong" selectable numberOfLines={4}>
+        {text}
+      </Txt>
+      <UnsentActions key={item.id} item={item} />
+    </View>
+  );
+}
+
+export function UnsentPage(): ReactElement {
+  const items = useAppSelector((state) => state.queue.items);
+  return (
+    <Screen title="Unsent">
+      {items.length === 0 ? (
+        <EmptyNotice icon="checkmark-done-outline" text="Nothing is waiting to be sent." />
+      ) : (
+        <FlashList
+          data={items}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <UnsentRow item={item} />}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
+import type { PhotoFiles } from '@/types/device';
+
+const table = createStore('campus-photos', 'files');
+const shownUris = new Map<string, string>();
+
+export const photoFiles: PhotoFiles = {
+  keep: async (name, sourceUri) => set(name, await (await fetch(sourceUri)).blob(), table),
+  async uri(name) {
+    const blob = await get<Blob>(name, table);
+    if (blob && !shownUris.has(name)) shownUris.set(name, URL.createObjectURL(blob));
+    return shownUris.get(name) ?? null;
+  },
+  async form(name) {
+    const blob = await get<Blob>(name, table);
+    if (!blob) return null;
+    const form = new FormData();
+    form.append('file', blob, 'photo.jpg');
+    return form;
+  },
+  async remove(name) {
+    URL.revokeObjectURL(shownUris.get(name) ?? '');
+    shownUris.delete(name);
+    await del(name, table);
+  },
+  list: () => keys<string>(table),
+};
