@@ -4,7 +4,7 @@ import { resolve } from 'node:path';
 import { CACHE } from './freshness';
 import { runTool } from './processes';
 
-/** Runs Expo's command line in the app, with no call to Expo's services. */
+/** Runs Expo's command line in the app, with no telemetry and no need of an account or the internet. */
 export function runExpo(args: string[], options: SpawnOptions = {}): Promise<void> {
   // Metro caches in the temp folder under a fixed name, which locks out a machine's second user.
   const TMPDIR = resolve(CACHE, 'metro');

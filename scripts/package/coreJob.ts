@@ -26,17 +26,18 @@ async function nextMessageText(socket: WebSocket): Promise<string | null> {
   return null;
 }
 
-/** Checks that the web app and its script are served, the script in its precompressed form. */
+/** Checks that the web app is served whole: its page, its script (precompressed) and its fonts and images. */
 export async function loadApp(origin: string): Promise<void> {
   const page = await fetch(origin);
-  const script = /<script src="([^"]+)"/.exec(await page.text())?.[1];
-  assert.ok(script, `${page.url} loads no script`);
-  const { headers } = await fetch(new URL(script, origin), {
-    method: 'HEAD',
-    headers: { 'accept-encoding': 'br' },
-  });
-  assert.match(headers.get('content-type') ?? '', /javascript/);
-  assert.equal(headers.get('content-encoding'), 'br');
+  const scriptPath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
+  assert.ok(scriptPath, `${page.url} loads no script`);
+  const script = await fetch(origin + scriptPath, { headers: { 'accept-encoding': 'br' } });
+  assert.equal(script.headers.get('content-encoding'), 'br');
+
+  const assets = (await script.text()).match(/(?<=")\/app\/assets\/[^"]+/g);
+  assert.ok(assets, 'The script names no font or image');
+  for (const path of assets)
+    assert.ok((await fetch(origin + path, { method: 'HEAD' })).ok, `${path} is missing`);
 }
 
 /** Two students sign in, post, swipe, request, chat over the socket, close the deal and rate. */
