@@ -40,8 +40,11 @@ export interface Call {
   services: Omit<Services, 'client' | 'bus' | 'clock'>;
 }
 
+/** A write at its end, when nothing more can be announced. */
+export type Announcing = Omit<Write, 'announce'>;
+
 /** Publishes the present state of the things with these ids. */
-export type Announcer = (write: Write, ids: string[]) => Promise<void>;
+export type Announcer = (write: Announcing, ids: string[]) => Promise<void>;
 
 export interface Write extends Call {
   /** Sends an event once the write is committed, and not at all otherwise. */

@@ -50,7 +50,7 @@ export async function addNotice(
 }
 
 /** Saves a message, or gives the one that this `clientId` already made. */
-export async function sendMessage(
+export async function storeMessage(
   write: Write,
   chatId: string,
   input: z.output<typeof messageInput>,

@@ -8,7 +8,7 @@ import {
   readInput,
 } from '@campus/contract';
 import type { Routes } from '../http/routes';
-import { listMessages, moveReadMark, sendMessage } from './messages';
+import { listMessages, moveReadMark, storeMessage } from './messages';
 import { listChats, readChat } from './views';
 
 export function chatRoutes(routes: Routes): void {
@@ -33,7 +33,7 @@ export function chatRoutes(routes: Routes): void {
     'POST',
     '/conversations/:id/messages',
     { summary: 'Send a message', body: messageInput, reply: messageSchema, status: 201, oneStatement: true },
-    (write, { params, body }) => sendMessage(write, params.id, body),
+    (write, { params, body }) => storeMessage(write, params.id, body),
   );
   routes.write(
     'POST',

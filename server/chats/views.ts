@@ -1,7 +1,7 @@
 // In these queries the conversation is `c` and a message is `m`.
 import type { Conversation, conversationsQuery, Message, Page } from '@campus/contract';
 import type { z } from 'zod';
-import type { Call, Write } from '../context';
+import type { Announcing, Call } from '../context';
 import { selectPage } from '../database/paging';
 import { allOf, jsonOf, raw, selectOne, sql, uuid, type Sql } from '../database/sql';
 import { found } from '../http/refusal';
@@ -97,7 +97,7 @@ export function listChats(
 }
 
 /** Sends each member the chat as they see it. */
-export async function announceChats({ db, now, publish }: Write, ids: string[]): Promise<void> {
+export async function announceChats({ db, now, publish }: Announcing, ids: string[]): Promise<void> {
   const views = await db.$queryRaw<{ viewerId: string; data: Conversation }[]>`
     SELECT viewer.id AS "viewerId", ${chatFor({ id: sql`viewer.id`, now })} AS data
     FROM conversations c JOIN users viewer ON viewer.id IN (c.owner_id, c.requester_id)

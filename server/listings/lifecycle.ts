@@ -2,7 +2,7 @@
 import { isOpenListing } from '@campus/contract';
 import { addNotice } from '../chats/messages';
 import { announceChats } from '../chats/views';
-import type { Write } from '../context';
+import type { Announcing, Write } from '../context';
 import type { Listing } from '../database/generated/client';
 import { idsOf, sql, uuid } from '../database/sql';
 import { conflict } from '../http/refusal';
@@ -12,18 +12,22 @@ import { NO_LONGER_AVAILABLE } from './access';
 
 export type ListingRow = Omit<Listing, 'titleTerms' | 'terms'>;
 
+async function announceHappening({ publish }: Announcing): Promise<void> {
+  publish(frameFor('everyone', { type: 'happening:update', data: {} }));
+}
+
 /** Tells those whose screens show these listings: the chats about them and, for events, everyone. */
-export async function announceListings(write: Write, ids: string[]): Promise<void> {
-  const { db, announce, publish } = write;
-  const chatIds = await idsOf(
-    db,
-    sql`SELECT id FROM conversations WHERE listing_id = ANY(${ids}::uuid[])
+export async function announceListings({ db, announce }: Write, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  const changed = sql`ANY(${ids}::uuid[])`;
+  const [{ chats, events }] = await db.$queryRaw<[{ chats: string[]; events: string[] }]>`SELECT
+    ARRAY(SELECT id FROM listings WHERE id = ${changed} AND tab = 'events') AS events,
+    ARRAY(
+      SELECT id FROM conversations WHERE listing_id = ${changed}
       UNION SELECT c.id FROM requests r JOIN conversations c ON c.request_id = r.id
-      WHERE r.offered_listing_id = ANY(${ids}::uuid[])`,
-  );
-  announce(announceChats, chatIds);
-  const events = await db.listing.count({ where: { id: { in: ids }, tab: 'events' } });
-  if (events > 0) publish(frameFor('everyone', { type: 'happening:update', data: {} }));
+      WHERE r.offered_listing_id = ${changed}) AS chats`;
+  announce(announceChats, chats);
+  announce(announceHappening, events);
 }
 
 async function change(write: Write, { id }: ListingRow, data: Partial<ListingRow>): Promise<void> {
@@ -32,7 +36,7 @@ async function change(write: Write, { id }: ListingRow, data: Partial<ListingRow
     data: { ...data, updatedAt: write.now },
     select: { id: true },
   });
-  write.announce(announceListings, [id]);
+  await announceListings(write, [id]);
 }
 
 export async function holdListing(write: Write, listing: ListingRow, chatId: string): Promise<void> {
@@ -51,7 +55,7 @@ export async function releaseHolds(write: Write, chatIds: string[]): Promise<voi
       FROM conversations c WHERE c.id = ANY(${chatIds}::uuid[]) AND l.id = c.listing_id AND l.held_for = c.id
       RETURNING l.id`,
   );
-  write.announce(announceListings, released);
+  await announceListings(write, released);
 }
 
 export async function releaseListing(write: Write, { heldFor }: ListingRow): Promise<void> {
@@ -102,5 +106,5 @@ export async function eraseListings(write: Write): Promise<void> {
         room_type = NULL, destination = NULL, title_terms = '', terms = ''
       WHERE owner_id = ${uuid(write.me.id)} RETURNING id`,
   );
-  write.announce(announceListings, erased);
+  await announceListings(write, erased);
 }

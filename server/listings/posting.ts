@@ -78,7 +78,7 @@ export async function postListing(
     },
     select: { id: true },
   });
-  write.announce(announceListings, [id]);
+  await announceListings(write, [id]);
   return readListing(write, id);
 }
 
@@ -102,7 +102,7 @@ async function editContent(write: Write, listing: ListingDetail, edit: Edit): Pr
     data: { ...columnsOf(content), updatedAt: write.now },
     select: { id: true },
   });
-  write.announce(announceListings, [listing.id]);
+  await announceListings(write, [listing.id]);
 }
 
 async function setStatus(write: Write, listing: ListingRow, status: 'active' | 'completed'): Promise<void> {

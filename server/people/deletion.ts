@@ -23,7 +23,7 @@ async function forgetNameInReplays({ db, me }: Write): Promise<void> {
  * Empties the caller's account. Its row stays under the address's hash, and with it the ratings received,
  * blocks against it, reports, declines, daily counts and any suspension.
  */
-export async function deleteAccount(write: Write): Promise<void> {
+export async function eraseAccount(write: Write): Promise<void> {
   const { db, me } = write;
   await lockStudents(write);
   await expireRequests(write, sql`(r.from_id = ${uuid(me.id)} OR r.to_id = ${uuid(me.id)})`);

@@ -1,6 +1,6 @@
 import { accountSchema, badgesSchema, personSchema, profileInput } from '@campus/contract';
 import type { Routes } from '../http/routes';
-import { deleteAccount } from './deletion';
+import { eraseAccount } from './deletion';
 import { countBadges, editProfile } from './profile';
 import { readAccount, readProfile } from './views';
 
@@ -14,7 +14,7 @@ export function peopleRoutes(routes: Routes): void {
     { summary: 'Edit your profile', body: profileInput, reply: accountSchema },
     (write, { body }) => editProfile(write, body),
   );
-  routes.write('DELETE', '/me', { summary: 'Delete your account', access: 'evenSuspended' }, deleteAccount);
+  routes.write('DELETE', '/me', { summary: 'Delete your account', access: 'evenSuspended' }, eraseAccount);
   routes.get(
     '/me/badges',
     { summary: 'Count waiting requests and unread messages', reply: badgesSchema },

@@ -8,7 +8,7 @@ import { Bus, type BusEvent } from './bus';
 const CHANNEL = 'campus_events';
 /** A notification holds under 8,000 bytes. Those of one statement arrive together and in order. */
 const PIECES = /.{1,7800}/g;
-const HEARTBEAT = 5000;
+const HEARTBEAT = 3000;
 const SILENT_BEATS = 4;
 const RECONNECT_DELAY = 300;
 

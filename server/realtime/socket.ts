@@ -2,7 +2,7 @@ import { clientFrameSchema, CLOSE_CODES, ERROR_STATUS, type ServerFrame } from '
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { admit } from '../auth/guard';
-import { sendMessage } from '../chats/messages';
+import { storeMessage } from '../chats/messages';
 import type { Services } from '../context';
 import { explain, logFailure } from '../http/failures';
 import { invalid, invalidInput } from '../http/refusal';
@@ -34,7 +34,7 @@ async function perform(services: Services, { caller }: Connection, json: unknown
   const me = await admit(services, caller.tokenHash);
   const { conversationId, ...content } = frame.data;
   const { id, seq } = await runWrite(services, me, { oneStatement: true }, (write) =>
-    sendMessage(write, conversationId, content),
+    storeMessage(write, conversationId, content),
   );
   return { type: 'message:ack', data: { clientId: content.clientId, id, seq } };
 }

@@ -1,5 +1,5 @@
 import type { ContactRequest, Page, PageQuery, RequestBox } from '@campus/contract';
-import type { Call, Write } from '../context';
+import type { Announcing, Call } from '../context';
 import { selectPage } from '../database/paging';
 import { jsonOf, selectOne, sql, time, uuid, type Sql } from '../database/sql';
 import { found } from '../http/refusal';
@@ -64,7 +64,7 @@ export function listRequests(
 }
 
 /** Tells the owner of a new request, and both students of any later status. */
-export async function announceRequests({ db, now, publish }: Write, ids: string[]): Promise<void> {
+export async function announceRequests({ db, now, publish }: Announcing, ids: string[]): Promise<void> {
   const views = await db.$queryRaw<{ viewerId: string; data: ContactRequest }[]>`
     SELECT viewer.id AS "viewerId", ${requestFor({ id: sql`viewer.id`, now })} AS data
     FROM requests r JOIN users viewer ON viewer.id IN (r.from_id, r.to_id)

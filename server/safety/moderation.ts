@@ -49,8 +49,8 @@ async function suspend(write: Write, id: string, days: number | null): Promise<v
   });
   write.publish({ kind: 'revoke', userId: id });
   const events = await db.listing.findMany({ where: { ownerId: id, tab: 'events', endsAt: { gt: now } } });
-  write.announce(
-    announceListings,
+  await announceListings(
+    write,
     events.map((event) => event.id),
   );
 }

@@ -51,7 +51,9 @@ export async function openSocket(url: string, token: string) {
   /** Everything that the server has sent since the last time. */
   const drain = async () => {
     send('ping');
-    await new Promise<void>((resolve) => (onPong = resolve));
+    const answered = new Promise<void>((resolve) => (onPong = resolve));
+    const code = await Promise.race([answered, closed]);
+    if (code) throw new Error(`The socket closed with ${code}`);
     return frames.splice(0);
   };
   await drain();
