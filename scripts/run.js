@@ -19,8 +19,11 @@ function install() {
   console.error('> Installing dependencies. The first time takes a minute or two.');
   const verb = existsSync(INSTALLED) ? 'install --no-save' : 'ci';
   const flags = '--include=dev --ignore-scripts --no-dry-run --no-audit --no-fund --loglevel=error';
+  const parent = process.ppid;
   const { status } = spawnSync(`npm ${verb} ${flags}`, { shell: true, stdio: ['ignore', 2, 2] });
   if (status !== 0) process.exit(status ?? 1);
+  // The command was stopped meanwhile, and its shell didn't pass the signal on.
+  if (process.ppid !== parent) process.exit(1);
 }
 
 /** npm runs `prepare` to pack, to install from git, and after an install in a clone, which needs no build. */
