@@ -2,7 +2,7 @@ import { listingEndsAt, type Listing, type MarketTab, type SwipeDirection } from
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { Failure } from '@/api/client';
-import { fetchCards, pileNeed } from '@/storage/deckFetching';
+import { fetchCards } from '@/storage/deckFetching';
 import { unsentSwipes } from '@/storage/queue/pending';
 import { deckSlice, type Pile } from '@/storage/slices/deckSlice';
 import { prefetchPhoto } from '@/utils/device/prefetchPhoto';
@@ -67,26 +67,24 @@ export function useDeck(tab: MarketTab): DeckView {
   const pile = useAppSelector((state) => state.deck.piles[tab]);
   const catchUps = useAppSelector((state) => state.link.catchUps);
   const isFocused = useIsFocused();
-  const need = pileNeed(pile);
 
   useEffect(() => {
-    if (isFocused) void dispatch(fetchCards(tab, 'start'));
+    if (isFocused) dispatch(deckSlice.actions.refreshAsked(tab));
   }, [tab, catchUps, isFocused, dispatch]);
 
   useEffect(() => {
-    const current = pileNeed(store.getState().deck.piles[tab]);
-    if (current) void dispatch(fetchCards(tab, current));
-  }, [need, pile, tab, store, dispatch]);
+    void dispatch(fetchCards(tab));
+  }, [pile, tab, dispatch]);
 
   usePhotosAhead(pile.cards);
   useStaleCardsDropped(pile.cards);
 
   return {
     cards: pile.cards,
-    isLoading: need !== null || (pile.awaited !== null && !(pile.upToDate && pile.cursor === null)),
+    isLoading: !pile.upToDate || pile.cursor !== null,
     failure: pile.failure,
     lastSwipe: pile.lastSwipe,
-    reload: () => void dispatch(fetchCards(tab, 'start')),
+    reload: () => dispatch(deckSlice.actions.refreshAsked(tab)),
     swipe(direction, id) {
       const listing = store.getState().deck.piles[tab].cards[0];
       if (!listing || (id && id !== listing.id)) return undefined;

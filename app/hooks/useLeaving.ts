@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { accountEndpoints } from '@/storage/cache/accountEndpoints';
 import { askToConfirm } from '@/utils/prompts';
 import { counted } from '@/utils/times';
@@ -13,6 +14,11 @@ export function useLeaving(): Record<'signOut' | 'deleteAccount', () => Promise<
   const { host, store } = useRuntime();
   const [deleteAccount] = accountEndpoints.useDeleteAccountMutation();
 
+  async function leave(): Promise<void> {
+    await host.signOut();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+  }
+
   return {
     async signOut() {
       const unsent = store.getState().queue.items.length;
@@ -21,11 +27,11 @@ export function useLeaving(): Record<'signOut' | 'deleteAccount', () => Promise<
           ? `Signing out discards ${counted(unsent, 'unsent item')}.`
           : 'Drafts and filters on this device are removed.';
       if (await askToConfirm('Sign out?', message, unsent > 0 ? 'Discard and sign out' : 'Sign out'))
-        await host.signOut();
+        await leave();
     },
     async deleteAccount() {
       if (!(await askToConfirm('Delete your account?', WHAT_DELETING_DOES, 'Delete my account'))) return;
-      if ((await attempt(deleteAccount())) !== undefined) await host.signOut();
+      if ((await attempt(deleteAccount())) !== undefined) await leave();
     },
   };
 }

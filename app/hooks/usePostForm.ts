@@ -65,7 +65,9 @@ export function usePostForm({ tab, listing, unsent }: PostSubject): PostForm {
     form,
     chooseTab(next) {
       const category = values.category && belongsToTab(values.category, next) ? values.category : null;
+      // Setting every field clears the errors of those that the new tab doesn't show.
       form.set({
+        ...values,
         tab: next,
         category,
         ...(!values.priceUsd && { pricingType: postFieldsOf({ tab: next }).pricingType }),

@@ -10,18 +10,22 @@ const LOW_CARDS = 15;
 /** With this many left and no next page, the deck looks for newer listings. */
 const LAST_CARDS = 2;
 
-/** What a pile should fetch now, if anything. */
-export function pileNeed({ cards, cursor, upToDate, awaited, failure }: Pile): 'next' | 'start' | null {
-  if (awaited || failure) return null;
-  if (cursor) return cards.length <= LOW_CARDS ? 'next' : null;
-  return cards.length <= LAST_CARDS && !upToDate ? 'start' : null;
+/** What a pile should fetch now: its next page, its start to be laid anew behind the top card, or nothing. */
+function pileNeed(pile: Pile): 'next' | 'start' | null {
+  if (pile.awaited) return null;
+  if (pile.refreshWanted) return 'start';
+  if (pile.failure) return null;
+  if (pile.cursor) return pile.cards.length <= LOW_CARDS ? 'next' : null;
+  return pile.cards.length <= LAST_CARDS && !pile.upToDate ? 'start' : null;
 }
 
-/** Fetches the next page, or lays the deck anew from the newest listings, behind the top card. */
-export function fetchCards(tab: MarketTab, from: 'next' | 'start'): AppThunk<Promise<void>> {
+/** Fetches what a tab's pile needs, if anything. */
+export function fetchCards(tab: MarketTab): AppThunk<Promise<void>> {
   return async (dispatch, getState, client) => {
     const { choices, deck, queue } = getState();
-    const fromStart = from === 'start';
+    const need = pileNeed(deck.piles[tab]);
+    if (!need) return;
+    const fromStart = need === 'start';
     const fetchId = nanoid();
     dispatch(deckSlice.actions.fetching({ tab, fetchId }));
 

@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: sizes.radius,
+    outlineColor: colors.accent,
     color: colors.text,
     backgroundColor: colors.ground,
   },

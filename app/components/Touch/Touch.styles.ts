@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { sizes } from '@/theme/theme';
+import { colors, sizes } from '@/theme/theme';
 
 export const styles = StyleSheet.create({
-  target: { minHeight: sizes.target, minWidth: sizes.target },
+  target: { minHeight: sizes.target, minWidth: sizes.target, outlineColor: colors.accent },
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

@@ -38,6 +38,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
     borderRadius: 22,
+    outlineColor: colors.accent,
     color: colors.text,
     backgroundColor: colors.fill,
   },

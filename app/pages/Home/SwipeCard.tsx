@@ -1,6 +1,7 @@
 import { priceLabel, ratingLabel, type Listing, type SwipeDirection } from '@campus/contract';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
+  Platform,
   useWindowDimensions,
   View,
   type AccessibilityActionEvent,
@@ -65,6 +66,18 @@ function Stamp({ x, direction }: { x: SharedValue<number>; direction: SwipeDirec
       </Txt>
     </Animated.View>
   );
+}
+
+/** A browser reads out the card's own text, but needs telling about clicks. */
+function browserProps(
+  onOpen: () => void,
+): Record<'onClick' | 'onTouchEnd', (event: GestureResponderEvent) => void> {
+  return {
+    // Keyboards and screen readers click with a `detail` of 0. Pointers go through the tap gesture.
+    onClick: ({ nativeEvent }) => void ('detail' in nativeEvent && nativeEvent.detail === 0 && onOpen()),
+    // Or a tap is followed by a click on whatever the next page has under the finger.
+    onTouchEnd: (event) => void (event.cancelable && event.preventDefault()),
+  };
 }
 
 export function SwipeCard({
@@ -147,10 +160,12 @@ export function SwipeCard({
     else onSwipe(actionName === 'save' ? 'right' : 'left', id);
   }
 
-  // In a browser, keyboards and screen readers click with a `detail` of 0. Pointers go through the tap gesture.
-  const openByKey = ({ nativeEvent }: GestureResponderEvent): void =>
-    void ('detail' in nativeEvent && nativeEvent.detail === 0 && onOpen());
-  const description = `${title}, ${priceLabel(listing)}, from ${owner.displayName}, rated ${ratingLabel(owner)}`;
+  const platformProps =
+    Platform.OS === 'web'
+      ? browserProps(onOpen)
+      : {
+          'aria-label': `${title}, ${priceLabel(listing)}, from ${owner.displayName}, rated ${ratingLabel(owner)}`,
+        };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -163,10 +178,9 @@ export function SwipeCard({
           role="button"
           accessible
           tabIndex={isTop ? 0 : -1}
-          aria-label={description}
           accessibilityActions={READER_ACTIONS}
           onAccessibilityAction={act}
-          onClick={openByKey}
+          {...platformProps}
           style={styles.clip}
         >
           <CardFace listing={listing} photoIndex={photoIndex} photoHeight={photoHeight} />

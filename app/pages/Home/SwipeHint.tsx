@@ -9,7 +9,7 @@ export function SwipeHint({ onDismiss }: { onDismiss: () => void }): ReactElemen
   return (
     <View style={styles.hint}>
       <Txt kind="barBody" color="ground" style={layout.fill}>
-        Swipe right to save and ask. Swipe left to skip.
+        Swipe right to save and ask.{'\n'}Swipe left to skip.
       </Txt>
       <IconButton icon="close" size={20} color="ground" label="Dismiss hint" onPress={onDismiss} />
     </View>

@@ -9,5 +9,5 @@ export const styles = StyleSheet.create({
     backgroundColor: colors.ground,
   },
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 6 },
-  count: { position: 'absolute', top: -6, left: 16 },
+  count: { position: 'absolute', top: 3, left: '54%' },
 });

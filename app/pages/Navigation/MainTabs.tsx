@@ -40,19 +40,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             key={key}
             role="tab"
             aria-selected={isCurrent}
-            aria-label={count > 0 ? `${name}, ${count} new` : name}
+            aria-label={count > 0 ? `${name} ${count} new` : name}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View>
-              <Icon name={ICONS[name as keyof TabRoutes]} color={isCurrent ? 'accent' : 'outline'} />
-              <View style={styles.count}>
-                <CountBadge count={count} />
-              </View>
-            </View>
+            <Icon name={ICONS[name as keyof TabRoutes]} color={isCurrent ? 'accent' : 'outline'} />
             <Txt kind="barCaption" color={isCurrent ? 'accent' : 'muted'} numberOfLines={1}>
               {name}
             </Txt>
+            <View style={styles.count}>
+              <CountBadge count={count} />
+            </View>
           </Touch>
         );
       })}

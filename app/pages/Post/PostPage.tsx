@@ -7,6 +7,7 @@ import { FormBody } from '@/components/Screen/FormBody';
 import { Screen } from '@/components/Screen/Screen';
 import { Awaiting } from '@/components/States/States';
 import { Problem } from '@/components/Txt/Txt';
+import { UnderlinedTabs } from '@/components/UnderlinedTabs/UnderlinedTabs';
 import { useListing } from '@/hooks/useListing';
 import { usePostForm, type PostSubject } from '@/hooks/usePostForm';
 import type { PageProps } from '@/types/navigation';
@@ -21,51 +22,43 @@ function PostForm(subject: PostSubject): ReactElement {
   const faults = Object.keys(form.errors).length;
 
   return (
-    <FormBody
-      footer={
-        <>
-          <Problem>
-            {faults > 0 ? `Check the ${faults === 1 ? 'field' : `${faults} fields`} marked in red.` : null}
-          </Problem>
-          <Button label={isNew ? 'Publish' : 'Save changes'} onPress={publish} />
-        </>
-      }
-    >
-      <PhotoTiles
-        photos={form.values.photoUrls}
-        error={form.errors.photoUrls}
-        onChange={(change) => form.update('photoUrls', change)}
-      />
-      {isNew && (
-        <Field label="Post in">
+    <>
+      {isNew && <UnderlinedTabs tabs={TABS} value={form.values.tab} onChange={chooseTab} />}
+      <FormBody
+        footer={
+          <>
+            <Problem>
+              {faults > 0 ? `Check the ${faults === 1 ? 'field' : `${faults} fields`} marked in red.` : null}
+            </Problem>
+            <Button label={isNew ? 'Publish' : 'Save changes'} onPress={publish} />
+          </>
+        }
+      >
+        <PhotoTiles
+          photos={form.values.photoUrls}
+          error={form.errors.photoUrls}
+          onChange={(change) => form.update('photoUrls', change)}
+        />
+        <Field label="Category" error={form.errors.category}>
           <ChipChoice
-            label="Post in"
-            options={TABS}
+            label="Category"
+            options={CATEGORIES[form.values.tab]}
             labelOf={capitalized}
-            value={form.values.tab}
-            onChange={chooseTab}
+            {...form.bind('category')}
           />
         </Field>
-      )}
-      <Field label="Category" error={form.errors.category}>
-        <ChipChoice
-          label="Category"
-          options={CATEGORIES[form.values.tab]}
-          labelOf={capitalized}
-          {...form.bind('category')}
+        <TextField label="Title" max={TEXT_LIMITS.title.max} {...form.bind('title')} />
+        <KindFields form={form} />
+        <PricingFields form={form} />
+        <TextField
+          label="Description"
+          optional
+          multiline
+          max={TEXT_LIMITS.description.max}
+          {...form.bind('description')}
         />
-      </Field>
-      <TextField label="Title" max={TEXT_LIMITS.title.max} {...form.bind('title')} />
-      <KindFields form={form} />
-      <PricingFields form={form} />
-      <TextField
-        label="Description"
-        optional
-        multiline
-        max={TEXT_LIMITS.description.max}
-        {...form.bind('description')}
-      />
-    </FormBody>
+      </FormBody>
+    </>
   );
 }
 

@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
     minHeight: sizes.target,
     paddingHorizontal: 12,
     borderRadius: 8,
+    outlineColor: colors.accent,
     color: colors.text,
     backgroundColor: colors.fill,
   },

@@ -42,6 +42,7 @@ export function CodeStep({
         inputMode="numeric"
         autoComplete="one-time-code"
         rootStyle={styles.cells}
+        textInputStyle={styles.hiddenInput}
         renderCell={({ index, symbol, isFocused }) => (
           <View
             key={index}

@@ -31,10 +31,11 @@ export const serverCache = createApi({
   baseQuery,
   tagTypes: TAGS,
   refetchOnMountOrArgChange: true,
-  extractRehydrationInfo: (action: UnknownAction) =>
-    action.type === REHYDRATE && String(action.key).endsWith(':server')
-      ? (action.payload as never)
-      : undefined,
+  extractRehydrationInfo({ type, key, payload }: UnknownAction) {
+    if (type !== REHYDRATE || !String(key).endsWith(':server') || !payload) return undefined;
+    // Only replies are stored; each query provides its tags anew when it is next fetched.
+    return { ...payload, mutations: {}, provided: { tags: {}, keys: {} } } as never;
+  },
   endpoints: () => ({}),
 });
 

@@ -15,6 +15,8 @@ export interface Pile {
   cursor: Cursor;
   /** Whether the newest listings were asked for since the last swipe, so that "no cards" is the truth. */
   upToDate: boolean;
+  /** Whether the deck should be laid anew, as soon as no fetch is under way. */
+  refreshWanted: boolean;
   /** The one fetch whose reply counts. A reply to any other is late, and ignored. */
   awaited: string | null;
   failure: Failure | null;
@@ -41,6 +43,7 @@ export const EMPTY_PILE: Pile = {
   cards: [],
   cursor: null,
   upToDate: false,
+  refreshWanted: true,
   awaited: null,
   failure: null,
   lastSwipe: null,
@@ -76,8 +79,11 @@ export const deckSlice = createSlice({
   name: 'deck',
   initialState,
   reducers: {
+    refreshAsked(state, { payload: tab }: PayloadAction<MarketTab>) {
+      state.piles[tab].refreshWanted = true;
+    },
     fetching(state, { payload: { tab, fetchId } }: PayloadAction<{ tab: MarketTab; fetchId: string }>) {
-      Object.assign(state.piles[tab], { awaited: fetchId, failure: null });
+      Object.assign(state.piles[tab], { awaited: fetchId, failure: null, refreshWanted: false });
     },
     failed(state, { payload }: PayloadAction<{ tab: MarketTab; fetchId: string; failure: Failure }>) {
       const pile = state.piles[payload.tab];

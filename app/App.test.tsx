@@ -1,0 +1,194 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { Linking, Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import App from './App';
+import { CACHE_FOLDER, imageManipulator, notifications, phone } from './testing/fakePhone';
+import { forkServer } from './testing/server';
+import { device } from './utils/device/device';
+
+const BOOK = { tab: 'products', category: 'textbooks', priceUsd: 25 };
+const foundServer = device.serverUrl;
+let server, me, other;
+
+const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const topCard = (title) => screen.findByLabelText(new RegExp(`^${title}, `));
+
+async function drag(listing, translationX, velocityX = 0) {
+  await topCard(listing.title);
+  const end = { translationX, translationY: 0, velocityX };
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId(`drag ${listing.id}`), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      end,
+      { state: State.END, ...end },
+    ]),
+  );
+}
+
+async function launch() {
+  render(<App />);
+  await type('College email', me.email);
+  await press('Send me a code');
+  await screen.findByLabelText('Six-digit code');
+  await type('Six-digit code', await act(() => server.codeFor(me.email)));
+  await screen.findByRole('tab', { name: 'Home' });
+}
+
+async function quit() {
+  screen.unmount();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+}
+
+beforeAll(async () => {
+  server = await forkServer();
+  device.serverUrl = server.url;
+});
+afterAll(() => server.close());
+
+beforeEach(async () => {
+  [me, other] = [await server.student('Al'), await server.student('Bea')];
+  Object.assign(phone, { isConnected: true, allowsCamera: true, allowsNotifications: true });
+  phone.keychain.clear();
+  jest.clearAllMocks();
+});
+afterEach(async () => {
+  await quit();
+  for (const student of [me, other]) await student.call('DELETE', '/me');
+});
+
+it('swipes, requests, chats and rates', async () => {
+  expect(foundServer).toBe('http://127.0.0.1:3000');
+  const listings = [];
+  for (const title of ['Atlas', 'Physics', 'Calculus'])
+    listings.unshift(await other.call('POST', '/listings', { ...BOOK, title }));
+  const [calculus, physics] = listings;
+  await launch();
+
+  await drag(calculus, 30);
+  await drag(calculus, -40, -1200);
+  await drag(physics, 220);
+  expect(impactAsync).toHaveBeenCalledTimes(2);
+  await type('Note', 'Still there?');
+  await press('Send request');
+  await topCard('Atlas');
+  const [request] = await waitFor(async () => {
+    const incoming = await other.items('/requests?box=incoming');
+    expect(incoming).toMatchObject([{ note: 'Still there?', listingId: physics.id }]);
+    return incoming;
+  });
+
+  const { conversationId } = await act(() => other.call('POST', `/requests/${request.id}/accept`));
+  await waitFor(() => expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+  const [{ content }] = notifications.scheduleNotificationAsync.mock.calls[0];
+  expect(content.title).toBe('Bea accepted your request');
+  act(() => phone.tapListeners.forEach((listener) => listener({ notification: { request: { content } } })));
+
+  await type('Message', 'Hello');
+  await press('Send');
+  await screen.findByText('Sent');
+  await act(() =>
+    other.call('POST', `/conversations/${conversationId}/messages`, { text: 'Hi back', clientId: '1' }),
+  );
+  await screen.findByText('Hi back');
+  expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+
+  await act(() => other.call('POST', `/conversations/${conversationId}/done`));
+  await press('Confirm');
+  await press('Yes, it’s done');
+  await press('Rate');
+  await press('4 stars', 'radio');
+  await press('Send rating');
+  await screen.findByText('Deal done. You gave 4 stars.');
+  expect(await other.call('GET', '/me')).toMatchObject({ ratingSum: 4, ratingCount: 1 });
+});
+
+it('gives screen readers the deck’s actions', async () => {
+  for (const title of ['Physics', 'Calculus']) await other.call('POST', '/listings', { ...BOOK, title });
+  await launch();
+  const ask = async (title, actionName) =>
+    fireEvent(await topCard(title), 'accessibilityAction', { nativeEvent: { actionName } });
+  await ask('Calculus', 'skip');
+  await ask('Physics', 'undo');
+  await ask('Calculus', 'save');
+  await press('Close');
+  await waitFor(async () => expect(await me.items('/saved')).toMatchObject([{ title: 'Calculus' }]));
+  await ask('Physics', 'activate');
+  await screen.findByRole('button', { name: 'Request to connect' });
+});
+
+it('delivers an offline post’s photos after a restart and an emptied cache folder', async () => {
+  await launch();
+  act(() => phone.setConnected(false));
+  await press('Post');
+  await press('Add photos from library');
+  await screen.findByLabelText('Retry photo 1');
+  expect(imageManipulator.ImageManipulator.manipulate).toHaveBeenCalledWith(expect.any(String), {
+    maxWidth: 1600,
+    maxHeight: 1600,
+  });
+  await press('Bikes', 'radio');
+  await type('Title', 'Old bike');
+  await type('Price', '$40');
+  await press('Publish');
+  await screen.findByText('Unsent');
+
+  await quit();
+  for (const uri of phone.files.keys()) if (uri.startsWith(CACHE_FOLDER)) phone.files.delete(uri);
+  const { token } = JSON.parse([...phone.keychain.values()][0]);
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+  render(<App />);
+  await screen.findByText('You’re offline · 1 unsent item');
+
+  act(() => phone.setConnected(true));
+  await waitFor(async () =>
+    expect(await me.items('/me/listings')).toMatchObject([
+      { priceUsd: 40, photoUrls: [expect.stringMatching(/^\/media\//)] },
+    ]),
+  );
+  await waitFor(() => expect(phone.files.size).toBe(0));
+});
+
+it('links to Settings when the camera is denied, and posts an event with the system’s pickers', async () => {
+  phone.allowsCamera = false;
+  const start = new Date('2040-03-11T15:30:00Z');
+  jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const dialogs =
+    Platform.OS === 'android' &&
+    jest
+      .spyOn(DateTimePickerAndroid, 'open')
+      .mockImplementation(({ onValueChange }) => onValueChange({}, start));
+  await launch();
+  await press('Events', 'tab');
+  await press('Post');
+  await press('Take a photo with the camera');
+  await press('Open Settings');
+  await waitFor(() => expect(Linking.openSettings).toHaveBeenCalled());
+
+  await press('Parties', 'radio');
+  await type('Title', 'Spring party');
+  await type('Place', 'The quad');
+  await press('Starts: not set');
+  if (dialogs) expect(dialogs.mock.calls.map(([{ mode }]) => mode)).toEqual(['date', 'time']);
+  else act(() => screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, start));
+  await press('Publish');
+  await waitFor(async () =>
+    expect(await me.items('/me/listings')).toMatchObject([
+      { eventStart: start.toISOString(), photoUrls: [] },
+    ]),
+  );
+});
+
+it('updates the badge with notifications denied', async () => {
+  phone.allowsNotifications = false;
+  const { id } = await me.call('POST', '/listings', { ...BOOK, title: 'Calculus' });
+  await launch();
+  await act(() => other.call('POST', '/requests', { listingId: id }));
+  await screen.findByRole('tab', { name: 'Requests 1 new' });
+  expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});

@@ -1,0 +1,94 @@
+import { DAY, LIFETIMES } from '@campus/contract';
+import { chatBetween } from '../server/testing';
+import { expect, test } from './support/fixtures';
+
+test('only college addresses get a code, and the college follows the address', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server);
+  await phone.go();
+  await phone.field('College email').fill('sam@example.com');
+  await phone.tap('Send me a code');
+  await phone.sees('Use your college email');
+  await expect(phone.field('College email')).toHaveValue('sam@example.com');
+  expect(server.inbox.mails).toEqual([]);
+
+  await phone.field('College email').fill(' Sam+x@Birch.example.edu');
+  await expect(phone.field('College')).toHaveValue('B');
+  await phone.field('College').selectOption('A');
+  await phone.tap('Send me a code');
+  await expect(phone.page.getByRole('alert')).toContainText('Birch University');
+});
+
+test('wrong and expired codes are refused inline, and a resent code can be pasted', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone(server);
+  const email = 'sam@alder.example.edu';
+  await phone.page.clock.install();
+  await phone.go();
+  const code = await phone.askForCode(email);
+  await expect(phone.button(/^Resend in \d+ s$/)).toBeDisabled();
+  await phone.field('Six-digit code').fill(code === '000000' ? '111111' : '000000');
+  await expect(phone.page.getByRole('alert')).toContainText('isn’t right');
+  server.clock.advance(LIFETIMES.code + 1000);
+  await phone.field('Six-digit code').fill(code);
+  await expect(phone.page.getByRole('alert')).toContainText('expired');
+
+  await phone.page.clock.fastForward(31_000);
+  await phone.tap('Resend code');
+  await phone.sees('A new code is on its way.');
+  await phone.field('Six-digit code').fill(server.inbox.codeFor(email).replace(/(...)/, ' $1 - '));
+
+  await phone.field('Display name').fill('S');
+  await phone.field('Graduation year').fill('28');
+  await phone.tap('Continue');
+  await phone.sees('Use at least 2 characters');
+  await phone.sees('Enter a four-digit year, such as 2028');
+  await phone.field('Display name').fill('Sam');
+  await phone.field('Graduation year').fill('2028');
+  await phone.field('College').selectOption('B');
+  await phone.tap('Continue');
+  await expect(phone.page.getByRole('alert')).toContainText('Alder College');
+  await expect(phone.field('Display name')).toHaveValue('Sam');
+  await phone.field('College').selectOption('A');
+  await phone.tap('Continue');
+  await phone.sees(/^Nothing new here/);
+  await phone.page.reload();
+  await phone.sees(/^Nothing new here/);
+});
+
+test('a server that doesn’t answer leads to Retry', async ({ server, openPhone }) => {
+  const phone = await openPhone(server);
+  await phone.go();
+  await phone.page.route('**/auth/request-code', () => {}, { times: 1 });
+  await phone.field('College email').fill('sam@alder.example.edu');
+  await phone.tap('Send me a code');
+  await phone.tap('Retry');
+  await expect(phone.field('Six-digit code')).toBeVisible();
+});
+
+test('verifying again after a year loses nothing', async ({ server, phoneOf }) => {
+  const al = await server.student('Al');
+  const phone = await phoneOf(al);
+  await phone.chip('Bikes');
+  server.clock.advance(360 * DAY);
+  const bea = await server.student('Bea');
+  const chatId = await chatBetween(bea, al);
+  await phone.go(`chats/${chatId}`);
+  await expect(phone.field('Message')).toBeVisible();
+  await phone.page.context().setOffline(true);
+  await phone.say('Written before the year was up');
+
+  server.clock.advance(6 * DAY);
+  await phone.page.context().setOffline(false);
+  await phone.sees(/^It’s been a year/);
+  await expect(phone.field('College email')).toHaveValue(al.email);
+  await phone.verify(al.email);
+  await expect(phone.page.getByRole('checkbox', { name: 'Bikes' })).toBeChecked();
+  await expect
+    .poll(() => bea.all(`/conversations/${chatId}/messages`))
+    .toMatchObject([{ text: 'Written before the year was up' }]);
+});
