@@ -61,12 +61,25 @@ function statementNamer(): (query: { sql: string }) => string {
   };
 }
 
-async function connect(pool: pg.PoolConfig, sessionSetup: string): Promise<Client> {
-  await migrate(pool);
-  const adapter = new PrismaPg(
-    { ...pool, idleTimeoutMillis: 0, onConnect: (connection) => connection.query(sessionSetup) },
-    { statementNameGenerator: statementNamer() },
-  );
+export function createPool(config: pg.PoolConfig, sessionSetup: string): pg.Pool {
+  const pool = new pg.Pool({
+    ...config,
+    idleTimeoutMillis: 0,
+    onConnect: (connection) => connection.query(sessionSetup),
+  });
+  // Prisma hands a connection back even if its COMMIT or ROLLBACK timed out. The next write would join that transaction.
+  return pool.on('release', (error, connection) => {
+    if (!error && connection.getTransactionStatus() !== 'I')
+      void (connection as pg.ClientBase as pg.Client).end();
+  });
+}
+
+async function connect(config: pg.PoolConfig, sessionSetup: string): Promise<Client> {
+  await migrate(config);
+  const adapter = new PrismaPg(createPool(config, sessionSetup), {
+    statementNameGenerator: statementNamer(),
+    disposeExternalPool: true,
+  });
   return new PrismaClient({
     adapter,
     omit: OMITTED,
@@ -80,7 +93,9 @@ export async function openDatabase(
   { inMemory, say }: DatabaseOptions,
 ): Promise<Database> {
   if (settings.databaseUrl) {
-    const client = await connect({ ...serverConnection(settings.databaseUrl), max: 10 }, SESSION_SETUP);
+    // The time-outs keep a stalled process from holding students' locks against the others.
+    const setup = `${SESSION_SETUP}; SET statement_timeout = ${PATIENCE}; SET idle_in_transaction_session_timeout = ${PATIENCE}`;
+    const client = await connect({ ...serverConnection(settings.databaseUrl), max: 10 }, setup);
     return { client, close: () => client.$disconnect() };
   }
 

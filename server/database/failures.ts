@@ -25,7 +25,7 @@ export function lostRace(error: unknown): boolean {
 }
 
 const OUTAGE_CODE =
-  /^(P10\d\d|P2024|P2028|(08|53|57)[0-9P]{3}|DatabaseNotReachable|ConnectionClosed|SocketTimeout|EPIPE|EAI_AGAIN|E(CONN|HOST|NET)[A-Z]+)$/;
+  /^(P10\d\d|P2024|P2028|(08|53|57)[0-9P]{3}|25P03|DatabaseNotReachable|ConnectionClosed|SocketTimeout|EPIPE|EAI_AGAIN|E(CONN|HOST|NET)[A-Z]+)$/;
 /** pg gives these no code. */
 const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying|Query read timeout/;
 

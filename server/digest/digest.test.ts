@@ -21,6 +21,7 @@ it('sends one email an hour at most, naming each item once and quoting nothing',
   await al.request(await owner.list(), { note: 'Secret note' });
   await al.say(chatId, 'Secret text');
   await al.say(chatId, 'Secret text');
+  await chatBetween(owner, al);
   const first = 'You have 1 new request and 2 unread messages';
   expect(await updatesAfter(2 * MINUTE, owner)).toEqual([first]);
   expect(await updatesAfter(0, al)).toEqual(['You have 1 accepted request']);

@@ -8,8 +8,8 @@ export interface Mailer {
   sendUpdate?: (to: string, subject: string, text: string) => Promise<void>;
 }
 
-/** nodemailer would wait minutes for a stalled server, and a student is waiting for the answer. */
-const TIMEOUTS = { dnsTimeout: 4000, connectionTimeout: 4000, greetingTimeout: 6000, socketTimeout: 8000 };
+/** nodemailer would wait minutes for a stalled server, while a student waits. The first covers DNS to greeting. */
+const TIMEOUTS = { connectionTimeout: 8000, socketTimeout: 8000 };
 
 /** Mail by SMTP or, where none is set, sign-in codes in the terminal. */
 export function createMailer({ smtpUrl, mailFrom }: Settings, say: (line: string) => void): Mailer {
