@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -14,14 +14,14 @@ const BOOK = { tab: 'products', category: 'textbooks', priceUsd: 25 };
 const foundServer = device.serverUrl;
 let server, me, other;
 
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') => void fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const topCard = (title) => screen.findByLabelText(new RegExp(`^${title}, `));
 
-async function drag(listing, translationX, velocityX = 0) {
+async function drag(listing, absoluteX, velocityX = 0) {
   await topCard(listing.title);
-  const end = { translationX, translationY: 0, velocityX };
-  await act(async () =>
+  const end = { absoluteX, translationY: 0, velocityX };
+  act(() =>
     fireGestureHandler(getByGestureTestId(`drag ${listing.id}`), [
       { state: State.BEGAN },
       { state: State.ACTIVE },
@@ -36,16 +36,18 @@ async function launch() {
   await type('College email', me.email);
   await press('Send me a code');
   await screen.findByLabelText('Six-digit code');
-  await type('Six-digit code', await act(() => server.codeFor(me.email)));
+  await type('Six-digit code', await server.codeFor(me.email));
   await screen.findByRole('tab', { name: 'Home' });
 }
 
 async function quit() {
-  screen.unmount();
-  await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  cleanup();
+  await new Promise((resolve) => setTimeout(resolve, 300));
 }
 
 beforeAll(async () => {
+  // A real server and socket change the screen whenever they like, not only inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   server = await forkServer();
   device.serverUrl = server.url;
 });
@@ -83,7 +85,7 @@ it('swipes, requests, chats and rates', async () => {
     return incoming;
   });
 
-  const { conversationId } = await act(() => other.call('POST', `/requests/${request.id}/accept`));
+  const { conversationId } = await other.call('POST', `/requests/${request.id}/accept`);
   await waitFor(() => expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1));
   const [{ content }] = notifications.scheduleNotificationAsync.mock.calls[0];
   expect(content.title).toBe('Bea accepted your request');
@@ -92,13 +94,11 @@ it('swipes, requests, chats and rates', async () => {
   await type('Message', 'Hello');
   await press('Send');
   await screen.findByText('Sent');
-  await act(() =>
-    other.call('POST', `/conversations/${conversationId}/messages`, { text: 'Hi back', clientId: '1' }),
-  );
+  await other.call('POST', `/conversations/${conversationId}/messages`, { text: 'Hi back', clientId: '1' });
   await screen.findByText('Hi back');
   expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 
-  await act(() => other.call('POST', `/conversations/${conversationId}/done`));
+  await other.call('POST', `/conversations/${conversationId}/done`);
   await press('Confirm');
   await press('Yes, it’s done');
   await press('Rate');
@@ -188,7 +188,7 @@ it('updates the badge with notifications denied', async () => {
   phone.allowsNotifications = false;
   const { id } = await me.call('POST', '/listings', { ...BOOK, title: 'Calculus' });
   await launch();
-  await act(() => other.call('POST', '/requests', { listingId: id }));
+  await other.call('POST', '/requests', { listingId: id });
   await screen.findByRole('tab', { name: 'Requests 1 new' });
   expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 });

@@ -19,7 +19,7 @@ import { device } from '@/utils/device/device';
 
 void SplashScreen.preventAutoHideAsync();
 // In a browser, this takes the tabs that are not showing out of the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 /** The pages of whichever account is open on this device. */
 function AccountPages(): ReactElement | null {

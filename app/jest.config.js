@@ -4,6 +4,7 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 const UNCOMPILED = '@reduxjs/toolkit|immer|react-redux|@shopify/flash-list|@gorhom|unicode-segmenter|';
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   resolver: 'react-native-reanimated/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],

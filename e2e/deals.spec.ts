@@ -180,6 +180,7 @@ test('a chat carries photos, drafts and a meet-up, and unread counts agree acros
   await a.page.getByRole('radio').first().tap();
   await a.tap('Set meet-up');
   await b.sees(/^May 4, 2040, 3:30 PM · /);
+  await expect(a.field('Message')).toBeVisible();
   await a.page.reload();
   await expect(a.field('Message')).toHaveValue('Half a thought');
 });

@@ -9,7 +9,7 @@ const LOGIN_PAGE = { status: 200, contentType: 'text/html', body: '<h1>Campus Wi
 async function apiSwitch(context: BrowserContext) {
   const api = { state: 'up' as 'up' | 'down' | 'login page' };
   await context.route(
-    (url) => url.protocol === 'http:' && !url.pathname.startsWith('/app/'),
+    (url) => url.protocol === 'http:' && !url.pathname.startsWith('/app'),
     (route) => {
       if (api.state === 'up') return route.continue();
       return api.state === 'down' ? route.abort() : route.fulfill(LOGIN_PAGE);
@@ -78,7 +78,10 @@ for (const outage of ['down', 'login page'] as const) {
     const { phone, api, al, bea, chatId, received } = await inChat({ server, phoneOf });
     const lamp = await bea.list({ title: 'Desk lamp' });
     await phone.tap('Back');
+    await phone.hasOnTop('Calculus');
+    await phone.tap('Skip');
     await phone.hasOnTop('Desk lamp');
+    await expect.poll(() => server.db.swipe.count()).toBe(1);
     api.state = outage;
     await reloadOnceCached(phone, 'Desk lamp', 'chats({})', 'requests(');
 

@@ -15,7 +15,7 @@ export const phone = {
 
 export const CACHE_FOLDER = 'file:///cache';
 /** A one-pixel GIF. */
-const PICTURE = Buffer.from('R0lGODlhAQABAIAAAP///wAAACH5BAAAAAAALAAAAAABAAEAAAICRAEAOw==', 'base64');
+export const PICTURE = Buffer.from('R0lGODlhAQABAIAAAP///wAAACH5BAAAAAAALAAAAAABAAEAAAICRAEAOw==', 'base64');
 
 class Entry {
   uri: string;

@@ -89,8 +89,9 @@ export type TextKindName = keyof typeof textKinds;
 
 /** Arrangements that most screens share. */
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // Without a minimum, a browser lets one long word push text out of its row.
+  fill: { flex: 1, minWidth: 0 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   centered: { alignItems: 'center', justifyContent: 'center' },
   column: { flex: 1, width: '100%', maxWidth: sizes.column, alignSelf: 'center' },

@@ -6,7 +6,8 @@ it.each([
   ['a short flick', -40, -900, 'left'],
   ['a short, slow drag', 60, 200, null],
   ['a twitch', 10, 2000, null],
-  ['a long drag that is flicked back', 150, -900, null],
+  ['a short drag that is flicked back', 60, -900, null],
+  ['a long drag whose last frames stutter', 150, -900, 'right'],
 ])('judges %s', (_name, travel, velocity, verdict) => {
   expect(swipeVerdict(travel, velocity, 390)).toBe(verdict);
 });

@@ -1,11 +1,11 @@
 import type { SwipeDirection } from '@campus/contract';
 
-/** What a released drag means: a swipe if it went far or ended in a flick, and nothing if it was flicked back. */
+/** What a released drag means: a swipe if it went far, or ended in a flick the same way. */
 export function swipeVerdict(travel: number, velocity: number, width: number): SwipeDirection | null {
   'worklet';
   const distance = Math.abs(travel);
   const onward = velocity * Math.sign(travel);
-  const isFar = distance > 0.28 * width && onward > -300;
+  const isFar = distance > 0.28 * width;
   const isFlick = distance > 24 && onward > 650;
   if (!isFar && !isFlick) return null;
   return travel > 0 ? 'right' : 'left';

@@ -33,7 +33,8 @@ export class Phone {
   dialog = () => this.page.getByRole('dialog');
   topCard = () => this.page.getByTestId('top-card');
   messages = () => this.page.getByTestId('message').filter({ visible: true });
-  row = (text: string) => this.page.getByRole('button').filter({ hasText: text });
+  row = (text: string) =>
+    this.page.locator('button:not([role=status] *)').filter({ hasText: text, visible: true });
 
   go = (path = '') => this.page.goto(`${this.site.url}/app/${path}`);
   tap = (name: string | RegExp, within?: Locator) => this.button(name, within).tap();

@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useBusy } from '@/hooks/useAttempt';
-import { Awaiting, FailureNotice, Roomy, Spinner } from '../States/States';
 import { useIsOffline } from '@/hooks/useRuntime';
+import { Awaiting, FailureNotice, Roomy, Spinner } from '../States/States';
+import { IN_READING_ORDER } from './readingOrder';
 
 /** What a list needs of an infinite query. */
 export interface ListQuery {
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string }>({
   }
   return (
     <FlashList
+      {...IN_READING_ORDER}
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => renderItem(item, index)}

@@ -19,11 +19,12 @@ export const styles = StyleSheet.create({
   },
   dialogContent: { gap: 8, padding: 20, paddingBottom: 8 },
   choices: { gap: 8, marginTop: 10 },
-  toastLane: { position: 'absolute', left: sizes.gutter, right: sizes.gutter, pointerEvents: 'box-none' },
+  // Over the page's title, clear of Back and the header's action.
+  toastLane: { position: 'absolute', left: 52, right: 52, pointerEvents: 'box-none' },
   toast: {
     justifyContent: 'center',
     paddingHorizontal: 14,
-    paddingVertical: 10,
+    paddingVertical: 4,
     borderRadius: 12,
     backgroundColor: colors.charcoal,
     boxShadow: shadows.floating,

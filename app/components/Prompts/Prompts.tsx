@@ -59,7 +59,7 @@ export function ToastBanner(): ReactElement {
   }
 
   return (
-    <View role="status" style={[styles.toastLane, { top: top + 56 }]}>
+    <View role="status" style={[styles.toastLane, { top: top + 4 }]}>
       {toast && (
         <Touch onPress={press} style={styles.toast}>
           <Txt kind="small" color="ground" numberOfLines={toast.onPress ? 2 : undefined}>

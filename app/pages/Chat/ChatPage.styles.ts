@@ -16,7 +16,7 @@ export const styles = StyleSheet.create({
     paddingVertical: 4,
     backgroundColor: colors.accentWash,
   },
-  bannerText: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  bannerText: { flexGrow: 1, flexShrink: 1, flexBasis: 160, minWidth: 0 },
   transcript: { paddingBottom: 8 },
   opening: { marginHorizontal: sizes.gutter, marginTop: 12 },
   day: { marginTop: 12, marginBottom: 6, textAlign: 'center' },

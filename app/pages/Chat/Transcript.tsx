@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, View, type NativeScrollEvent } from 'react-native';
 import { Button } from '@/components/Button/Button';
+import { IN_READING_ORDER } from '@/components/PagedList/readingOrder';
 import { PhotoViewer } from '@/components/Photo/PhotoViewer';
 import { Awaiting } from '@/components/States/States';
 import { Txt } from '@/components/Txt/Txt';
@@ -95,6 +96,7 @@ export function Transcript({ chat }: { chat: Conversation }): ReactElement {
   return (
     <View role="log" aria-label="Messages" style={layout.fill}>
       <FlashList
+        {...IN_READING_ORDER}
         ref={list}
         data={lines}
         keyExtractor={({ key }) => key}

@@ -96,6 +96,7 @@ export function SwipeCard({
   const offstage = 1.4 * width;
   const x = useSharedValue(enterFrom ? (enterFrom === 'right' ? offstage : -offstage) : 0);
   const y = useSharedValue(0);
+  const grabbedAt = useSharedValue(0);
   const sink = useSharedValue(Math.min(depth, 1));
   const photoHeight = useRef(0);
   const [photoIndex, setPhotoIndex] = useState(0);
@@ -111,16 +112,20 @@ export function SwipeCard({
 
   const pan = usePanGesture({
     testID: `drag ${id}`,
-    enabled: isTop,
     minDistance: DRAG_SLOP,
-    onUpdate: ({ translationX, translationY }) => {
+    // The gesture's own translation starts where it activates, which on a slow frame is most of a flick.
+    onBegin: ({ absoluteX }) => {
       'worklet';
-      x.set(translationX);
+      grabbedAt.set(absoluteX);
+    },
+    onUpdate: ({ absoluteX, translationY }) => {
+      'worklet';
+      x.set(absoluteX - grabbedAt.get());
       y.set(translationY / 3);
     },
-    onDeactivate: ({ translationX, velocityX, canceled }) => {
+    onDeactivate: ({ absoluteX, velocityX, canceled }) => {
       'worklet';
-      const direction = canceled ? null : swipeVerdict(translationX, velocityX, width);
+      const direction = canceled ? null : swipeVerdict(absoluteX - grabbedAt.get(), velocityX, width);
       if (direction) {
         // The card flies on at once, without waiting for the JavaScript thread.
         x.set(withTiming(direction === 'right' ? offstage : -offstage, { duration: EXIT_MS }));
@@ -133,7 +138,6 @@ export function SwipeCard({
   });
   const tap = useTapGesture({
     testID: `tap ${id}`,
-    enabled: isTop,
     maxDistance: DRAG_SLOP,
     runOnJS: true,
     onActivate: (touch) => {

@@ -20,7 +20,7 @@ import { BlockedPage } from '../Safety/BlockedPage';
 import { ModerationPage } from '../Safety/ModerationPage';
 import { ReportFormPage } from '../Safety/ReportFormPage';
 import { RulesPage } from '../Safety/RulesPage';
-import { SearchPage } from '../Search/SearchPage';
+import { FindListingsPage } from '../Search/FindListingsPage';
 import { SignInPage } from '../SignIn/SignInPage';
 import { SuspendedPage } from '../SignIn/SuspendedPage';
 import { UnsentPage } from '../Unsent/UnsentPage';
@@ -45,7 +45,7 @@ export function RootStack(): ReactElement {
         {standing === 'member' && (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
-            <Stack.Screen name="Search" component={SearchPage} />
+            <Stack.Screen name="Search" component={FindListingsPage} />
             <Stack.Screen name="Listing" component={ListingPage} getId={byId} />
             <Stack.Screen name="Post" component={NewListingPage} />
             <Stack.Screen name="EditListing" component={EditListingPage} />

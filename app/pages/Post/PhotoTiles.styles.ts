@@ -18,8 +18,8 @@ export const styles = StyleSheet.create({
     borderColor: colors.outline,
     backgroundColor: colors.ground,
   },
-  veil: { justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  retry: { paddingVertical: 8, textAlign: 'center', backgroundColor: colors.danger },
+  veil: { backgroundColor: colors.scrim },
+  retry: { position: 'absolute', right: 0, bottom: 0, left: 0, backgroundColor: colors.danger },
   remove: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', padding: 4 },
   removeDisc: { padding: 3, borderRadius: sizes.round, backgroundColor: colors.charcoal },
 });

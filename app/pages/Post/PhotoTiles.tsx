@@ -37,9 +37,9 @@ function Tile({
         <Touch
           aria-label={`Retry photo ${number}`}
           onPress={() => photos.upload(photo)}
-          style={[layout.cover, styles.veil]}
+          style={[layout.centered, styles.retry]}
         >
-          <Txt kind="barCaption" color="ground" style={styles.retry}>
+          <Txt kind="barCaption" color="ground">
             Retry
           </Txt>
         </Touch>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { IN_READING_ORDER } from '@/components/PagedList/readingOrder';
 import { Screen } from '@/components/Screen/Screen';
 import { EmptyNotice } from '@/components/States/States';
 import { Txt } from '@/components/Txt/Txt';
@@ -52,6 +53,7 @@ export function UnsentPage(): ReactElement {
         <EmptyNotice icon="checkmark-done-outline" text="Nothing is waiting to be sent." />
       ) : (
         <FlashList
+          {...IN_READING_ORDER}
           data={items}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <UnsentRow item={item} />}

@@ -18,7 +18,7 @@ import { listingEndpoints } from '@/storage/cache/listingEndpoints';
 import { choicesSlice } from '@/storage/slices/choicesSlice';
 import { colors, layout, textKinds } from '@/theme/theme';
 import { activeFilterCount, NO_FILTERS } from '@/utils/filtering';
-import { styles } from './SearchPage.styles';
+import { styles } from './FindListingsPage.styles';
 
 function RecentSearches({ onChoose }: { onChoose: (text: string) => void }): ReactElement {
   const dispatch = useAppDispatch();
@@ -53,7 +53,7 @@ function RecentSearches({ onChoose }: { onChoose: (text: string) => void }): Rea
   );
 }
 
-export function SearchPage(): ReactElement {
+export function FindListingsPage(): ReactElement {
   const dispatch = useAppDispatch();
   const tab = useAppSelector((state) => state.choices.tab);
   const [filters, setFilters] = useFilters(tab);

@@ -1,0 +1,88 @@
+import { waitFor } from '@testing-library/react-native';
+import { PICTURE, phone } from '@/testing/fakePhone';
+import { forkServer } from '@/testing/server';
+import v1 from '@/testing/stored/v1.json';
+import { device } from '@/utils/device/device';
+import { AccountHost } from './accountHost';
+import { itemsOf } from './cache/base';
+import { ALL_CHATS, chatEndpoints } from './cache/chatEndpoints';
+import { cachedMessages, cachedPiles } from './persistence';
+
+// Each file in testing/stored is what a release left on a phone, with sample data. Never edit one.
+it('opens what version 1 stored, and sends its queue', async () => {
+  const server = await forkServer();
+  const [me, other] = [await server.student('Al'), await server.student('Bea')];
+  const listing = await other.call('POST', '/listings', { tab: 'products', category: 'free', title: 'Lamp' });
+  const earlier = await other.call('POST', '/listings', { tab: 'products', category: 'free', title: 'Book' });
+  const request = await me.call('POST', '/requests', { listingId: earlier.id });
+  const chatId = (await other.call('POST', `/requests/${request.id}/accept`)).conversationId;
+  // The saved ids and token belong to a server that is gone.
+  const { vault, disk, photos, savedAt } = JSON.parse(
+    JSON.stringify(v1)
+      .replaceAll(v1.ids.account, me.id)
+      .replaceAll(v1.ids.listing, listing.id)
+      .replaceAll(v1.ids.chat, chatId)
+      .replace('TOKEN', me.token),
+  );
+  phone.keychain = new Map(Object.entries(vault));
+  for (const [key, value] of Object.entries(disk)) await device.disk.setItem(key, value);
+  for (const name of photos) phone.files.set(`file:///documents/unsent-photos/${name}.jpg`, PICTURE);
+  const [realNow, startedAt] = [Date.now, Date.now()];
+  jest.spyOn(Date, 'now').mockImplementation(() => savedAt + realNow() - startedAt);
+
+  phone.isConnected = false;
+  const host = new AccountHost({ ...device, serverUrl: server.url });
+  try {
+    await host.start();
+    const { store } = host.runtime.get();
+    expect(store.getState()).toMatchObject({
+      session: { user: { displayName: 'Al Sample' }, token: me.token },
+      choices: {
+        filters: { products: { max: 30 } },
+        recentSearches: ['lamp'],
+        chatDrafts: { [chatId]: 'Half a thought' },
+        postDraft: { title: 'Old chair' },
+      },
+      deck: { piles: { products: { cards: [{ title: 'Desk lamp' }, { title: 'Calculus' }] } } },
+      messages: { byChat: { [chatId]: [{ text: 'Hello Al' }] } },
+    });
+    expect(itemsOf(chatEndpoints.endpoints.chats.select(ALL_CHATS)(store.getState()).data)).toMatchObject([
+      { id: chatId },
+    ]);
+    expect(store.getState().queue.items.map(({ write }) => write.kind)).toEqual([
+      'post',
+      'edit',
+      'swipe',
+      'undo',
+      'save',
+      'request',
+      'message',
+    ]);
+
+    phone.setConnected(true);
+    await waitFor(() => expect(store.getState().queue.items).toEqual([]));
+    expect(await me.items('/me/listings')).toMatchObject([
+      { title: 'Physics', priceUsd: 20, photoUrls: [expect.any(String)] },
+    ]);
+    expect(await me.items('/saved')).toMatchObject([{ id: listing.id }]);
+    expect(await other.items('/requests?box=incoming')).toMatchObject([{ note: 'Still there?' }]);
+    expect(await other.items(`/conversations/${chatId}/messages`)).toMatchObject([{ text: 'On my way' }]);
+  } finally {
+    await host.stop();
+    await server.close();
+  }
+});
+
+it('caches a bounded number of cards, chats and messages: the top and the latest', () => {
+  const numbered = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+  const { products } = cachedPiles({ products: { cards: numbered(100, (id) => ({ id })) } });
+  expect([products.cards.length, products.cards[0].id]).toEqual([40, 0]);
+
+  const chat = (id) => [
+    id,
+    numbered(100, (seq) => ({ seq, sentAt: new Date(id * 1000 + seq).toISOString() })),
+  ];
+  const kept = cachedMessages(Object.fromEntries(numbered(30, chat)));
+  expect(Object.keys(kept).map(Number)).toEqual(numbered(20, (index) => index + 10));
+  expect([kept[29].length, kept[29].at(-1).seq]).toEqual([40, 99]);
+});
