@@ -1,10 +1,11 @@
-import { listingEndsAt, type Listing, type MarketTab, type SwipeDirection } from '@campus/contract';
+import type { Listing, MarketTab, SwipeDirection } from '@campus/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import type { Failure } from '@/api/client';
 import { fetchCards } from '@/storage/deckFetching';
 import { unsentSwipes } from '@/storage/queue/pending';
 import { deckSlice, type Pile } from '@/storage/slices/deckSlice';
+import { hasEnded } from '@/utils/availability';
 import { prefetchPhoto } from '@/utils/device/prefetchPhoto';
 import { useEnqueue } from './useAttempt';
 import { useNow } from './useNow';
@@ -51,7 +52,7 @@ function useStaleCardsDropped(cards: Listing[]): void {
   const stale = useAppSelector(({ queue }) => {
     const unsent = unsentSwipes(queue.items);
     return cards
-      .filter((card) => (listingEndsAt(card) ?? Infinity) <= now || unsent[card.id] === 'swipe')
+      .filter((card) => hasEnded(card, now) || unsent[card.id] === 'swipe')
       .map(({ id }) => id)
       .join();
   });

@@ -30,3 +30,10 @@ jest.mock('expo-image-manipulator', () => require('./fakePhone').imageManipulato
 jest.mock('expo-haptics', () => ({ ImpactFeedbackStyle: {}, impactAsync: jest.fn(async () => {}) }));
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: '127.0.0.1:8081' } }));
+// Android's date and time dialogs.
+for (const name of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(
+    `../../node_modules/@react-native-community/datetimepicker/src/specs/NativeModule${name}`,
+    () => ({}),
+  );
+}

@@ -1,6 +1,5 @@
 import {
   isOfferable,
-  isOpenListing,
   requestInput,
   takesOffers,
   TEXT_LIMITS,
@@ -11,11 +10,12 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useEnqueue } from '@/hooks/useAttempt';
 import { useFields } from '@/hooks/useFields';
-import { useListing, useOwnListings } from '@/hooks/useListing';
+import { useListing, useOwnListings, type ListingView } from '@/hooks/useListing';
 import { useNow } from '@/hooks/useNow';
 import { useIsOffline } from '@/hooks/useRuntime';
 import { requestEndpoints } from '@/storage/cache/requestEndpoints';
 import { layout } from '@/theme/theme';
+import { takesRequests } from '@/utils/availability';
 import { showToast } from '@/utils/prompts';
 import { counted, momentLabel } from '@/utils/times';
 import { Button } from '../Button/Button';
@@ -137,16 +137,18 @@ function RequestForm({ listing, onClose }: Props): ReactElement {
   );
 }
 
+/** Why no request can be sent, if that is known. */
+function obstacleOf({ listing, isGone, unsentRequest }: ListingView, now: number): string | null {
+  if (isGone || (listing && !takesRequests(listing, now))) return 'No longer available.';
+  if (listing?.myRequest?.status === 'declined')
+    return 'Your last request for this was declined, so you can’t ask again yet.';
+  return listing?.myRequest || unsentRequest?.refusal === null ? 'You’ve already asked about this.' : null;
+}
+
 export function RequestSheet({ listing: known, onClose }: Props): ReactElement {
-  const { listing: fresh, isGone, unsentRequest } = useListing(known.id);
-  const listing = fresh ?? known;
-  const obstacle =
-    isGone || !isOpenListing(listing)
-      ? 'No longer available.'
-      : fresh?.myRequest?.status === 'declined'
-        ? 'Your last request for this was declined, so you can’t ask again yet.'
-        : (fresh?.myRequest || (unsentRequest && !unsentRequest.refusal)) &&
-          'You’ve already asked about this.';
+  const view = useListing(known.id);
+  const listing = view.listing ?? known;
+  const obstacle = obstacleOf(view, useNow());
 
   return (
     <Sheet title="Request to connect" onClose={onClose}>

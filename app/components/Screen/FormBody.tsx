@@ -1,22 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { layout } from '@/theme/theme';
-import { AboveKeyboard } from '../Keyboard/Keyboard';
+import { Button } from '../Button/Button';
+import { FieldScroller, OnKeyboard } from '../Keyboard/Keyboard';
+import { Problem } from '../Txt/Txt';
 import { BottomBar } from './Screen';
 
 interface Props {
   children: ReactNode;
-  /** Stays in view under the fields, above the keyboard. */
-  footer?: ReactNode;
+  submitLabel: string;
+  onSubmit: () => Promise<void>;
+  /** What went wrong that has no field in sight. */
+  problem: string | null;
 }
 
-export function FormBody({ children, footer }: Props): ReactElement {
+/** Fields that scroll, over a button that stays in view. */
+export function FormBody({ children, submitLabel, onSubmit, problem }: Props): ReactElement {
   return (
-    <AboveKeyboard>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.padded}>
-        {children}
-      </ScrollView>
-      {footer && <BottomBar>{footer}</BottomBar>}
-    </AboveKeyboard>
+    <>
+      <FieldScroller>{children}</FieldScroller>
+      <OnKeyboard>
+        <BottomBar>
+          <Problem>{problem}</Problem>
+          <Button label={submitLabel} onPress={onSubmit} />
+        </BottomBar>
+      </OnKeyboard>
+    </>
   );
 }

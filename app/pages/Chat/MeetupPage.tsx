@@ -1,14 +1,12 @@
 import { meetupInput, TEXT_LIMITS, type Conversation } from '@campus/contract';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button/Button';
 import { ChipChoice } from '@/components/Chip/Chip';
 import { Field, TextField } from '@/components/Field/Field';
 import { TimeField } from '@/components/Field/TimeField';
 import { FormBody } from '@/components/Screen/FormBody';
 import { Screen } from '@/components/Screen/Screen';
 import { Awaiting } from '@/components/States/States';
-import { Problem } from '@/components/Txt/Txt';
 import { attempt } from '@/hooks/useAttempt';
 import { useConversation } from '@/hooks/useConversation';
 import { useFields } from '@/hooks/useFields';
@@ -28,14 +26,7 @@ function MeetupForm({ chat }: { chat: Conversation }): ReactElement {
   }
 
   return (
-    <FormBody
-      footer={
-        <>
-          <Problem>{form.problem}</Problem>
-          <Button label="Set meet-up" onPress={save} />
-        </>
-      }
-    >
+    <FormBody problem={form.problem} submitLabel="Set meet-up" onSubmit={save}>
       <TimeField label="When" mode="moment" {...form.bind('at')} />
       <TextField label="Where" max={TEXT_LIMITS.phrase.max} {...form.bind('place')} />
       {places.length > 0 && (

@@ -2,7 +2,7 @@ import { ratingClosesAt, reviewInput, TEXT_LIMITS, type Conversation } from '@ca
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/Button/Button';
+import { IconButton } from '@/components/Button/Button';
 import { Field, TextField } from '@/components/Field/Field';
 import { ListingLine } from '@/components/Listings/ListingStrip';
 import { PersonSummary } from '@/components/People/People';
@@ -10,7 +10,7 @@ import { STARS } from '@/components/People/ReviewRow';
 import { FormBody } from '@/components/Screen/FormBody';
 import { Screen } from '@/components/Screen/Screen';
 import { Awaiting, EmptyNotice } from '@/components/States/States';
-import { Problem, Txt } from '@/components/Txt/Txt';
+import { Txt } from '@/components/Txt/Txt';
 import { attempt } from '@/hooks/useAttempt';
 import { useConversation } from '@/hooks/useConversation';
 import { useFields } from '@/hooks/useFields';
@@ -40,14 +40,7 @@ function RateForm({ chat }: { chat: Conversation }): ReactElement {
   }
 
   return (
-    <FormBody
-      footer={
-        <>
-          <Problem>{form.problem}</Problem>
-          <Button label={myReview ? 'Save rating' : 'Send rating'} onPress={save} />
-        </>
-      }
-    >
+    <FormBody problem={form.problem} submitLabel={myReview ? 'Save rating' : 'Send rating'} onSubmit={save}>
       <PersonSummary person={other} />
       <View style={layout.panel}>
         <ListingLine listing={listing} />

@@ -1,4 +1,4 @@
-import { listingEndsAt, MINUTE, type Listing } from '@campus/contract';
+import { MINUTE, type Listing } from '@campus/contract';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { BadgeLook } from '@/components/Badge/Badge';
@@ -9,6 +9,7 @@ import { EmptyNotice } from '@/components/States/States';
 import { useNow } from '@/hooks/useNow';
 import { itemsOf } from '@/storage/cache/base';
 import { listingEndpoints } from '@/storage/cache/listingEndpoints';
+import { hasEnded } from '@/utils/availability';
 
 export function HappeningPage(): ReactElement {
   const navigation = useNavigation();
@@ -19,7 +20,7 @@ export function HappeningPage(): ReactElement {
     pollingInterval: MINUTE,
   });
   const shown = { ...query, currentData: query.data };
-  const events = itemsOf(query.data).filter((event) => (listingEndsAt(event) ?? Infinity) > now);
+  const events = itemsOf(query.data).filter((event) => !hasEnded(event, now));
   const badgeOf = ({ eventStart }: Listing): BadgeLook | null =>
     eventStart && Date.parse(eventStart) <= now ? { label: 'On now', color: 'hold' } : null;
 

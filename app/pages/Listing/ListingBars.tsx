@@ -9,14 +9,17 @@ import { Txt } from '@/components/Txt/Txt';
 import { UnsentActions } from '@/components/UnsentActions/UnsentActions';
 import { useEnqueue } from '@/hooks/useAttempt';
 import type { ListingView } from '@/hooks/useListing';
+import { useNow } from '@/hooks/useNow';
 import { useOwnerActions } from '@/hooks/useOwnerActions';
 import { layout } from '@/theme/theme';
+import { takesRequests } from '@/utils/availability';
 
 type Props = ListingView & { listing: NonNullable<ListingView['listing']> };
 
 export function VisitorBar({ listing, unsentRequest }: Props): ReactElement {
   const navigation = useNavigation();
   const enqueue = useEnqueue();
+  const now = useNow();
   const [isAsking, setAsking] = useState(false);
   const { id, title, saved, myRequest } = listing;
   const showOutgoing = (): void =>
@@ -36,7 +39,7 @@ export function VisitorBar({ listing, unsentRequest }: Props): ReactElement {
         onPress: showOutgoing,
       };
     if (unsentRequest) return { label: 'Request unsent', tone: 'outline', onPress: showOutgoing };
-    const isOpen = isOpenListing(listing);
+    const isOpen = takesRequests(listing, now);
     return {
       label: isOpen ? 'Request to connect' : 'No longer available',
       disabled: !isOpen,

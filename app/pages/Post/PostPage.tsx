@@ -1,12 +1,10 @@
 import { CATEGORIES, TABS, TEXT_LIMITS } from '@campus/contract';
 import type { ReactElement } from 'react';
-import { Button } from '@/components/Button/Button';
 import { ChipChoice } from '@/components/Chip/Chip';
 import { Field, TextField } from '@/components/Field/Field';
 import { FormBody } from '@/components/Screen/FormBody';
 import { Screen } from '@/components/Screen/Screen';
 import { Awaiting } from '@/components/States/States';
-import { Problem } from '@/components/Txt/Txt';
 import { UnderlinedTabs } from '@/components/UnderlinedTabs/UnderlinedTabs';
 import { useListing } from '@/hooks/useListing';
 import { usePostForm, type PostSubject } from '@/hooks/usePostForm';
@@ -25,14 +23,11 @@ function PostForm(subject: PostSubject): ReactElement {
     <>
       {isNew && <UnderlinedTabs tabs={TABS} value={form.values.tab} onChange={chooseTab} />}
       <FormBody
-        footer={
-          <>
-            <Problem>
-              {faults > 0 ? `Check the ${faults === 1 ? 'field' : `${faults} fields`} marked in red.` : null}
-            </Problem>
-            <Button label={isNew ? 'Publish' : 'Save changes'} onPress={publish} />
-          </>
+        problem={
+          faults > 0 ? `Check the ${faults === 1 ? 'field' : `${faults} fields`} marked in red.` : null
         }
+        submitLabel={isNew ? 'Publish' : 'Save changes'}
+        onSubmit={publish}
       >
         <PhotoTiles
           photos={form.values.photoUrls}

@@ -48,14 +48,7 @@ function ProfileForm({ submitLabel, onSaved }: { submitLabel: string; onSaved?: 
   }
 
   return (
-    <FormBody
-      footer={
-        <>
-          <Problem>{form.problem}</Problem>
-          <Button label={submitLabel} onPress={save} />
-        </>
-      }
-    >
+    <FormBody problem={form.problem} submitLabel={submitLabel} onSubmit={save}>
       <View style={styles.portrait}>
         <Avatar photo={photo} size={96} />
         <View style={[layout.wrap, layout.centered]}>

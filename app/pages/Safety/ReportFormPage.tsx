@@ -1,12 +1,11 @@
 import { LIMITS, REPORT_REASONS, reportInput, TEXT_LIMITS, type ReportInput } from '@campus/contract';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button/Button';
 import { ChipChoice } from '@/components/Chip/Chip';
 import { Field, TextField } from '@/components/Field/Field';
 import { FormBody } from '@/components/Screen/FormBody';
 import { Screen } from '@/components/Screen/Screen';
-import { Problem, Txt } from '@/components/Txt/Txt';
+import { Txt } from '@/components/Txt/Txt';
 import { attempt } from '@/hooks/useAttempt';
 import { useFields } from '@/hooks/useFields';
 import { safetyEndpoints } from '@/storage/cache/safetyEndpoints';
@@ -29,14 +28,7 @@ export function ReportFormPage({ route, navigation }: PageProps<'Report'>): Reac
 
   return (
     <Screen title="Report">
-      <FormBody
-        footer={
-          <>
-            <Problem>{form.problem}</Problem>
-            <Button label="Send report" onPress={send} />
-          </>
-        }
-      >
+      <FormBody problem={form.problem} submitLabel="Send report" onSubmit={send}>
         <View style={layout.panel}>
           <Txt kind="caption" color="muted">
             {target.targetType === 'user' ? 'Student' : 'Listing'}

@@ -5,7 +5,7 @@ import { CollegeField } from '@/components/Field/CollegeField';
 import { TextField } from '@/components/Field/Field';
 import { styles as fieldStyles } from '@/components/Field/Field.styles';
 import { APP_NAME, Logo } from '@/components/Logo/Logo';
-import { FormBody } from '@/components/Screen/FormBody';
+import { FieldScroller } from '@/components/Keyboard/Keyboard';
 import { Screen } from '@/components/Screen/Screen';
 import { Awaiting } from '@/components/States/States';
 import { Problem, Txt } from '@/components/Txt/Txt';
@@ -65,7 +65,7 @@ export function SignInPage({ navigation }: PageProps<'SignIn'>): ReactElement {
 
   return (
     <Screen>
-      <FormBody>
+      <FieldScroller>
         <View style={styles.masthead}>
           <Logo size={88} />
           <Txt kind="hero" color="accent" role="heading" aria-level={1} style={layout.textCentered}>
@@ -79,7 +79,7 @@ export function SignInPage({ navigation }: PageProps<'SignIn'>): ReactElement {
           {flow.sent ? <CodeStep {...flow} sent={flow.sent} /> : <EmailStep {...flow} />}
           <Button small tone="link" label="Community rules" onPress={() => navigation.navigate('Rules')} />
         </View>
-      </FormBody>
+      </FieldScroller>
     </Screen>
   );
 }

@@ -35,12 +35,7 @@ export class PhotoLocker {
     return upload;
   }
 
-  async remove(photo: string): Promise<void> {
-    this.report(photo, null);
-    await this.device.photos.remove(localPhotoName(photo));
-  }
-
-  /** Removes photos that nothing uses. Recent ones stay, since a form in another tab may hold them. */
+  /** Removes photos that nothing uses. Recent ones stay even once sent, since an open form may still hold them. */
   sweep(inUse: string[]): Promise<void> {
     return this.removeWhere(
       (name) => Number(name.split('_')[1]) < Date.now() - DAY && !inUse.includes(localPhotoOf(name)),
@@ -70,7 +65,7 @@ export class PhotoLocker {
     return error ? { error } : { data: data.url };
   }
 
-  private report(photo: string, upload: Upload | null): void {
+  private report(photo: string, upload: Upload): void {
     this.store.dispatch(queueSlice.actions.uploadChanged({ photo, upload }));
   }
 }

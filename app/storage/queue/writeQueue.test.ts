@@ -1,12 +1,14 @@
 import { DAY } from '@campus/contract';
 import { waitFor } from '@testing-library/react-native';
 import { PACE } from '@/api/pace';
+import { CACHE_FOLDER, phone, PICTURE } from '@/testing/fakePhone';
 import { memoryDevice } from '@/testing/memoryDevice';
 import { forkServer } from '@/testing/server';
+import { device as deviceParts } from '@/utils/device/device';
 import { AccountHost } from '../accountHost';
 
 const CONTENT = { tab: 'products', category: 'bikes', title: 'Bike', priceUsd: 5, photoUrls: [] };
-let server, me, other, chatId, host, setConnected;
+let server, me, other, chatId, device, host, setConnected;
 
 const runtime = () => host.runtime.get();
 const queued = () => runtime().store.getState().queue.items;
@@ -26,7 +28,8 @@ beforeEach(async () => {
   const { id } = await me.call('POST', '/requests', { listingId });
   chatId = (await other.call('POST', `/requests/${id}/accept`)).conversationId;
   const watchNetwork = (listener) => ((setConnected = listener), () => {});
-  host = new AccountHost({ ...memoryDevice(server.url), watchNetwork }, PACE);
+  device = { ...deviceParts, serverUrl: server.url, disk: memoryDevice('').disk, watchNetwork };
+  host = new AccountHost(device, PACE);
   await host.start();
   await host.signIn({ token: me.token, user: await me.call('GET', '/me') });
 });
@@ -59,6 +62,28 @@ it('holds an edit behind its refused post, until that is corrected', async () =>
   await runtime().queue.retry(queued()[0].id, { ...post, content: CONTENT });
   await waitFor(() => expect(queued()).toEqual([]));
   expect(await me.items('/me/listings')).toMatchObject([{ title: 'Edited' }]);
+});
+
+it('takes an edit that was begun before its post landed, and clears its photo a day later', async () => {
+  phone.files.set(`${CACHE_FOLDER}/picked`, PICTURE);
+  const content = { ...CONTENT, photoUrls: [await runtime().photos.keep(`${CACHE_FOLDER}/picked`)] };
+  const listingId = crypto.randomUUID();
+  for (const [kind, title] of [
+    ['post', 'Bike'],
+    ['edit', 'Red bike'],
+  ]) {
+    await runtime().queue.add({ kind, listingId, content: { ...content, title } });
+    await waitFor(() => expect(queued()).toEqual([]));
+  }
+  expect(await me.items('/me/listings')).toMatchObject([
+    { title: 'Red bike', photoUrls: [expect.any(String)] },
+  ]);
+
+  await host.stop();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY + 1000);
+  host = new AccountHost(device, PACE);
+  await host.start();
+  await waitFor(async () => expect(await device.photos.list()).toEqual([]));
 });
 
 it('keeps an item over 30 days old until Retry', async () => {

@@ -5,7 +5,7 @@ import { endsSession, standingOf } from '../slices/sessionSlice';
 import { deliver, type Carriers } from './delivery';
 import { unsentListings } from './pending';
 import type { QueueShelf } from './shelf';
-import { localPhotosOf, nextInLine, type QueueItem, type Write } from './writes';
+import { nextInLine, type QueueItem, type Write } from './writes';
 
 const AT_ONCE = 4;
 const TOO_OLD = 'This waited over 30 days. Retry if you still want to send it.';
@@ -45,7 +45,7 @@ export class WriteQueue {
       write.kind === 'post'
         ? unsentListings(this.shelf.items).filter((other) => other.write.listingId === write.listingId)
         : [item];
-    for (const each of doomed) await this.remove(each);
+    for (const each of doomed) await this.shelf.remove(each.id);
     this.pump();
   }
 
@@ -104,12 +104,12 @@ export class WriteQueue {
     if (failure && (isPassing(failure) || endsSession(failure))) return this.postpone(item, failure);
     this.waits.delete(item.id);
     this.waits.delete(EVERYTHING);
-    if (!failure) return this.remove(item);
+    if (!failure) return this.shelf.remove(item.id);
 
     const { code, message, fields, retryAfter = 1 } = failure;
     if (code === 'rate_limited')
       return this.shelf.update(item.id, { refusal: { message, retryAt: Date.now() + retryAfter * 1000 } });
-    if (item.write.kind === 'swipe' || item.write.kind === 'undo') return this.remove(item);
+    if (item.write.kind === 'swipe' || item.write.kind === 'undo') return this.shelf.remove(item.id);
     return this.shelf.update(item.id, { refusal: { message, fields } });
   }
 
@@ -117,12 +117,5 @@ export class WriteQueue {
     const key = failure.code === 'offline' ? EVERYTHING : item.id;
     const failures = this.waits.get(key)?.failures ?? 0;
     this.waits.set(key, { failures: failures + 1, until: Date.now() + backoff(this.pace, failures) });
-  }
-
-  private async remove(item: QueueItem): Promise<void> {
-    await this.shelf.remove(item.id);
-    const stillNeeded = this.shelf.items.flatMap(({ write }) => localPhotosOf(write));
-    const spent = localPhotosOf(item.write).filter((photo) => !stillNeeded.includes(photo));
-    await Promise.all(spent.map((photo) => this.carriers.photos.remove(photo)));
   }
 }

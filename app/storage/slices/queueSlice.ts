@@ -26,9 +26,8 @@ export const queueSlice = createSlice({
     listed(state, { payload }: PayloadAction<QueueItem[]>) {
       state.items = payload;
     },
-    uploadChanged(state, { payload }: PayloadAction<{ photo: string; upload: Upload | null }>) {
-      if (payload.upload) state.uploads[payload.photo] = payload.upload;
-      else delete state.uploads[payload.photo];
+    uploadChanged(state, { payload }: PayloadAction<{ photo: string; upload: Upload }>) {
+      state.uploads[payload.photo] = payload.upload;
     },
   },
 });
