@@ -159,6 +159,16 @@ test('trade-only leaves only the trade, and filters stay with their tab and acco
   await expect(phone.button('Filters')).toBeVisible();
 });
 
+test('on a small phone, a finger scrolls the filter sheet to its button', async ({ server, phoneOf }) => {
+  const phone = await phoneOf(await server.student('Al'), { viewport: { width: 320, height: 480 } });
+  await phone.tap('Filters');
+  await expect(phone.page.getByRole('heading', { name: 'Filter products' })).toBeInViewport();
+  await phone.page.waitForTimeout(1000);
+  await expect(phone.button('Clear')).not.toBeInViewport();
+  await phone.slide({ x: 160, y: 420 }, { x: 0, y: -300 }, { steps: 15, pause: 20 });
+  await expect(phone.button('Clear')).toBeInViewport({ ratio: 1 });
+});
+
 test('a late reply for an old filter never reaches the screen', async ({ server, phoneOf }) => {
   const bea = await server.student('Bea');
   await bea.list({ title: 'Free lamp', category: 'free' });

@@ -69,6 +69,9 @@ test('photos are shrunk, turned upright, capped at six and retried one by one', 
   await phone.pickPhotos('Take a photo with the camera', [sideways]);
   await phone.tap('Retry photo 1');
   await expect(phone.button('Retry photo 1')).toHaveCount(0);
+  const sidewaysWebp = await sharp(sideways).resize(400).keepExif().webp().toBuffer();
+  await phone.pickPhotos('Add photos from library', [sidewaysWebp], 'image/webp');
+  await phone.sees('2/6');
   await phone.pickPhotos('Add photos from library', Array(7).fill(clear), 'image/png');
   await phone.sees('6/6');
 
@@ -80,7 +83,8 @@ test('photos are shrunk, turned upright, capped at six and retried one by one', 
   const [{ photoUrls }] = await al.all('/me/listings');
   expect(photoUrls).toHaveLength(6);
   expect(await sharp(await al.get(photoUrls[0])).metadata()).toMatchObject({ width: 1200, height: 1600 });
-  expect((await sharp(await al.get(photoUrls[1])).stats()).channels[0].min).toBeGreaterThan(250);
+  expect(await sharp(await al.get(photoUrls[1])).metadata()).toMatchObject({ width: 300, height: 400 });
+  expect((await sharp(await al.get(photoUrls[2])).stats()).channels[0].min).toBeGreaterThan(250);
 });
 
 test('an ended event is in neither the deck nor Happening Now, which updates live', async ({

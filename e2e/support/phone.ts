@@ -8,6 +8,8 @@ export const PHONE = {
   locale: 'en-US',
 };
 
+type Point = { x: number; y: number };
+
 export interface Site {
   url: string;
   inbox: Pick<Inbox, 'codeFor'>;
@@ -71,16 +73,21 @@ export class Phone {
     return this;
   }
 
-  /** Drags the top card sideways with a finger. `whileDown` runs before the finger lifts. */
-  async drag(by: number, { steps = 8, pause = 0, whileDown = async () => {} } = {}) {
+  /** Drags the top card sideways. */
+  async drag(by: number, options?: Parameters<Phone['slide']>[2]) {
     const box = (await this.topCard().boundingBox())!;
     const start = { x: box.x + box.width / 2 - Math.sign(by) * 60, y: box.y + box.height / 2 };
+    await this.slide(start, { x: by, y: 0 }, options);
+  }
+
+  /** Moves a finger over the screen. `whileDown` runs before it lifts. */
+  async slide(start: Point, by: Point, { steps = 8, pause = 0, whileDown = async () => {} } = {}) {
     const touch = await this.page.context().newCDPSession(this.page);
     await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
     for (let step = 1; step <= steps; step++) {
       await touch.send('Input.dispatchTouchEvent', {
         type: 'touchMove',
-        touchPoints: [{ x: start.x + (by * step) / steps, y: start.y }],
+        touchPoints: [{ x: start.x + (by.x * step) / steps, y: start.y + (by.y * step) / steps }],
       });
       if (pause) await this.page.waitForTimeout(pause);
     }

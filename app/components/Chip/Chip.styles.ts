@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   face: {
     minHeight: sizes.chip,
     paddingHorizontal: 14,
+    paddingVertical: 4,
     justifyContent: 'center',
     borderRadius: sizes.round,
     backgroundColor: colors.fill,

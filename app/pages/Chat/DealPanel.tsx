@@ -66,51 +66,53 @@ export function DealPanel({ chat }: { chat: Conversation }): ReactElement {
   const canHold = listing.ownerId === useAccount().id && dealOpen && (held || listing.status === 'active');
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" style={[styles.panel, layout.ruled]}>
-      <View style={styles.pinned}>
-        <View style={layout.row}>
-          <View style={layout.fill}>
-            <ListingStrip listing={listing} />
-          </View>
-          {offeredListing && (
+    <>
+      <ScrollView keyboardShouldPersistTaps="handled" style={[styles.panel, layout.ruled]}>
+        <View style={styles.pinned}>
+          <View style={layout.row}>
             <View style={layout.fill}>
-              <ListingStrip listing={offeredListing} caption="In trade" />
+              <ListingStrip listing={listing} />
+            </View>
+            {offeredListing && (
+              <View style={layout.fill}>
+                <ListingStrip listing={offeredListing} caption="In trade" />
+              </View>
+            )}
+          </View>
+          {meetup && (
+            <FactLine icon="calendar-outline" text={`${momentLabel(meetup.at, now)} · ${meetup.place}`} />
+          )}
+          {!closed && (
+            <View style={layout.wrap}>
+              <Button
+                small
+                tone="outline"
+                icon="calendar-outline"
+                label="Meet-up"
+                onPress={() => navigation.navigate('Meetup', { id })}
+              />
+              {canHold && (
+                <Button
+                  small
+                  tone="outline"
+                  label={held ? 'Release' : 'Hold'}
+                  onPress={() => toggleHold(chat)}
+                />
+              )}
+              {dealOpen && chat.dealDoneBy.length === 0 && (
+                <Button
+                  small
+                  tone="outline"
+                  icon="checkmark"
+                  label="Mark deal done"
+                  onPress={() => markDone(chat)}
+                />
+              )}
             </View>
           )}
         </View>
-        {meetup && (
-          <FactLine icon="calendar-outline" text={`${momentLabel(meetup.at, now)} · ${meetup.place}`} />
-        )}
-        {!closed && (
-          <View style={layout.wrap}>
-            <Button
-              small
-              tone="outline"
-              icon="calendar-outline"
-              label="Meet-up"
-              onPress={() => navigation.navigate('Meetup', { id })}
-            />
-            {canHold && (
-              <Button
-                small
-                tone="outline"
-                label={held ? 'Release' : 'Hold'}
-                onPress={() => toggleHold(chat)}
-              />
-            )}
-            {dealOpen && chat.dealDoneBy.length === 0 && (
-              <Button
-                small
-                tone="outline"
-                icon="checkmark"
-                label="Mark deal done"
-                onPress={() => markDone(chat)}
-              />
-            )}
-          </View>
-        )}
-      </View>
+      </ScrollView>
       <DealBanner chat={chat} now={now} />
-    </ScrollView>
+    </>
   );
 }

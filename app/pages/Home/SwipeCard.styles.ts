@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { colors, shadows, sizes } from '@/theme/theme';
 
 export const styles = StyleSheet.create({
-  card: { borderRadius: sizes.cardRadius, backgroundColor: colors.ground },
+  card: { transformOrigin: 'bottom', borderRadius: sizes.cardRadius, backgroundColor: colors.ground },
   raised: { boxShadow: shadows.card },
   clip: { flex: 1, overflow: 'hidden', borderRadius: sizes.cardRadius },
   picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.fill },

@@ -152,7 +152,7 @@ export function SwipeCard({
   const motion = useAnimatedStyle(() => ({
     transform: [
       { translateX: x.get() },
-      { translateY: y.get() + 24 * sink.get() },
+      { translateY: y.get() + 9 * sink.get() },
       { rotate: `${isCalm ? 0 : (x.get() / width) * 14}deg` },
       { scale: 1 - 0.05 * sink.get() },
     ],

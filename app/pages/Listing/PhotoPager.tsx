@@ -7,7 +7,10 @@ import { Touch } from '@/components/Touch/Touch';
 import { colors, sizes } from '@/theme/theme';
 
 export function PhotoPager({ photos }: { photos: string[] }): ReactElement {
-  const side = Math.min(useWindowDimensions().width, sizes.column);
+  const screen = useWindowDimensions();
+  const side = Math.min(screen.width, sizes.column);
+  // On a short phone, the title and price must still show under the photo.
+  const height = Math.min(side, 0.46 * screen.height);
   const [index, setIndex] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
 
@@ -25,7 +28,7 @@ export function PhotoPager({ photos }: { photos: string[] }): ReactElement {
             key={photo}
             aria-label={`View photo ${at + 1} of ${photos.length}`}
             onPress={() => setViewed(at)}
-            style={{ width: side, height: side, backgroundColor: colors.fill }}
+            style={{ width: side, height, backgroundColor: colors.fill }}
           >
             <Photo photo={photo} width={800} />
           </Touch>

@@ -24,7 +24,12 @@ export async function pickPhotos(
 }
 
 /** An upright copy within the size limit, in a format that the server takes. Rejects what it can't decode. */
-export async function shrinkPhoto({ uri, mimeType = '' }: ImagePicker.ImagePickerAsset): Promise<string> {
+export async function shrinkPhoto(asset: ImagePicker.ImagePickerAsset): Promise<string> {
+  const { uri, mimeType = '', fileSize = Infinity, width, height } = asset;
+  // Chromium ignores a WebP's orientation tag, so a copy would stay sideways. The server turns and shrinks it.
+  const isSendable = fileSize <= LIMITS.photoBytes && width > 0 && width * height <= LIMITS.photoPixels;
+  if (mimeType === 'image/webp' && isSendable) return uri;
+
   const context = ImageManipulator.manipulate(uri, {
     maxWidth: LIMITS.photoSide,
     maxHeight: LIMITS.photoSide,
