@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { Linking, Platform } from 'react-native';
+import { Image, Linking, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import App from './App';
@@ -151,6 +151,18 @@ it('delivers an offline post’s photos after a restart and an emptied cache fol
       { priceUsd: 40, photoUrls: [expect.stringMatching(/^\/media\//)] },
     ]),
   );
+
+  const measure = jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => {});
+  await press('Profile', 'tab');
+  await press('My Listings');
+  await press(/Old bike/);
+  await press('View photo 1 of 1');
+  await waitFor(() => expect(measure).toHaveBeenCalled());
+  expect(measure.mock.calls[0].slice(0, 2)).toEqual([
+    expect.stringContaining('/media/'),
+    { Authorization: `Bearer ${token}` },
+  ]);
+  await press('Close photo');
 });
 
 it('links to Settings when the camera is denied, and posts an event with the system’s pickers', async () => {

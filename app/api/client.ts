@@ -68,7 +68,6 @@ export function createClient({ serverUrl, pace, getToken, onOutcome }: ClientSet
         headers: {
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(idempotencyKey && { 'Idempotency-Key': idempotencyKey }),
-          ...(isUpload && { 'Content-Type': 'multipart/form-data' }),
         },
         onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
       })

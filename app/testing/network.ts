@@ -26,7 +26,6 @@ class RealRequest {
   getAllResponseHeaders = () => '';
   async send(body) {
     const isForm = body instanceof FormData;
-    if (isForm) delete this.headers['Content-Type'];
     try {
       if (!phone.isConnected) throw new Error('Airplane mode');
       const response = await node.fetch(this.url, {

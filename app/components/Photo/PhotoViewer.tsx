@@ -1,12 +1,10 @@
-import { Image } from 'expo-image';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { serverPhotoSource } from '@/hooks/usePhotoSource';
+import { serverPhotoSource, type PhotoSource } from '@/hooks/usePhotoSource';
 import { useAppSelector } from '@/hooks/useRuntime';
 import { device } from '@/utils/device/device';
-import { prefetchPhoto } from '@/utils/device/prefetchPhoto';
 import { isLocalPhoto, localPhotoName } from '@/utils/localPhotos';
 import { IconButton } from '../Button/Button';
 import { styles } from './Photo.styles';
@@ -17,32 +15,27 @@ export interface PhotoViewerProps {
   onClose: () => void;
 }
 
-/** The viewer fetches photos without our token, so it is handed files. Offline, the card's size may be cached. */
-async function fileOf(photo: string, token: string | null, full: boolean): Promise<string | null> {
-  if (isLocalPhoto(photo)) return device.photos.uri(localPhotoName(photo));
-  const { uri, headers } = serverPhotoSource(photo, token, full ? undefined : 800);
-  const path = (await prefetchPhoto(uri, headers)) && (await Image.getCachePathAsync(uri));
-  return path ? `file://${path}` : null;
+async function sourceOf(photo: string, token: string | null): Promise<PhotoSource> {
+  if (!isLocalPhoto(photo)) return serverPhotoSource(photo, token);
+  return { uri: (await device.photos.uri(localPhotoName(photo))) ?? '' };
 }
 
 /** Photos on the whole screen, with pinch to zoom. */
-export function PhotoViewer({ photos, startAt, onClose }: PhotoViewerProps): ReactElement {
+export function PhotoViewer({ photos, startAt, onClose }: PhotoViewerProps): ReactElement | null {
   const token = useAppSelector((state) => state.session.token);
   const { top } = useSafeAreaInsets();
-  const [images, setImages] = useState<{ uri: string }[]>([]);
+  const [images, setImages] = useState<PhotoSource[]>();
 
   useEffect(() => {
-    const files = photos.map(async (photo) => ({
-      uri: (await fileOf(photo, token, true)) ?? (await fileOf(photo, token, false)) ?? '',
-    }));
-    void Promise.all(files).then(setImages);
+    void Promise.all(photos.map((photo) => sourceOf(photo, token))).then(setImages);
   }, [photos, token]);
 
+  if (!images) return null;
   return (
     <ImageViewing
       visible
       images={images}
-      imageIndex={images.length > 0 ? startAt : 0}
+      imageIndex={startAt}
       keyExtractor={(_image, index) => String(index)}
       onRequestClose={onClose}
       HeaderComponent={() => (

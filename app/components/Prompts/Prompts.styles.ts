@@ -2,13 +2,11 @@ import { StyleSheet } from 'react-native';
 import { colors, shadows, sizes } from '@/theme/theme';
 
 export const styles = StyleSheet.create({
-  scrim: {
-    flex: 1,
+  around: {
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 20,
     paddingVertical: 56,
-    backgroundColor: colors.scrim,
   },
   dialog: {
     flexGrow: 0,

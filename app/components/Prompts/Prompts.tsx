@@ -1,16 +1,16 @@
 import { useEffect, useSyncExternalStore, type ReactElement } from 'react';
-import { AccessibilityInfo, Modal, Pressable, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout } from '@/theme/theme';
 import { openQuestion, openToast } from '@/utils/prompts';
 import { Button } from '../Button/Button';
+import { Overlay } from '../Overlay/Overlay';
 import { Touch } from '../Touch/Touch';
 import { Heading, Txt } from '../Txt/Txt';
 import { styles } from './Prompts.styles';
 
 const TOAST_MS = 5000;
 
-/** Draws the question that `askChoice` has open. `Alert.alert` does nothing on the web, and takes three buttons at most on Android. */
+/** Draws the question that `askChoice` has open. `Alert.alert` has no web side, and three buttons on Android. */
 export function QuestionDialog(): ReactElement | null {
   const question = useSyncExternalStore(openQuestion.subscribe, openQuestion.get);
   if (!question) return null;
@@ -18,27 +18,18 @@ export function QuestionDialog(): ReactElement | null {
   const cancel = (): void => answer(undefined);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancel}
-    >
-      <View style={styles.scrim}>
-        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={cancel} style={layout.cover} />
-        <ScrollView style={styles.dialog} contentContainerStyle={styles.dialogContent}>
-          <Heading kind="title">{title}</Heading>
-          {message && <Txt color="muted">{message}</Txt>}
-          <View style={styles.choices}>
-            {choices.map(({ label, value, tone }, index) => (
-              <Button key={index} label={label} tone={tone ?? 'outline'} onPress={() => answer(value)} />
-            ))}
-            <Button label={cancelLabel} tone="link" onPress={cancel} />
-          </View>
-        </ScrollView>
-      </View>
-    </Modal>
+    <Overlay title={title} onClose={cancel} style={styles.around}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.dialogContent}>
+        <Heading kind="title">{title}</Heading>
+        {message && <Txt color="muted">{message}</Txt>}
+        <View style={styles.choices}>
+          {choices.map(({ label, value, tone }, index) => (
+            <Button key={index} label={label} tone={tone ?? 'outline'} onPress={() => answer(value)} />
+          ))}
+          <Button label={cancelLabel} tone="link" onPress={cancel} />
+        </View>
+      </ScrollView>
+    </Overlay>
   );
 }
 

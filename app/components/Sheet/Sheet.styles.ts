@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, sizes } from '@/theme/theme';
 
 export const styles = StyleSheet.create({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
   lane: { pointerEvents: 'box-none' },
   ground: {
     borderTopLeftRadius: sizes.cardRadius,

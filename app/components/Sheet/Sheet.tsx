@@ -1,11 +1,11 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, sizes } from '@/theme/theme';
 import { IconButton } from '../Button/Button';
 import { AboveKeyboard } from '../Keyboard/Keyboard';
+import { Overlay } from '../Overlay/Overlay';
 import { Heading } from '../Txt/Txt';
 import { styles } from './Sheet.styles';
 
@@ -23,47 +23,38 @@ const Handle = (): ReactElement => (
 );
 const Ground = (): ReactElement => <View style={[layout.cover, styles.ground]} />;
 
-/** A bottom sheet, open for as long as it is mounted. Its Modal holds the focus, and hears Back and Escape. */
+/** A bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.scrim}>
-        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onClose} style={layout.cover} />
-        <AboveKeyboard>
-          <View style={[layout.column, styles.lane]}>
-            <BottomSheet
-              enablePanDownToClose
-              enableContentPanningGesture={false}
-              onClose={onClose}
-              topInset={top + 24}
-              handleComponent={Handle}
-              backgroundComponent={Ground}
-              accessible={false}
-              accessibilityRole="none"
-              accessibilityLabel={null}
-            >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                <View style={[styles.content, { paddingBottom: bottom + sizes.gutter }]}>
-                  <View style={layout.row}>
-                    <Heading kind="title" style={layout.fill}>
-                      {title}
-                    </Heading>
-                    <IconButton icon="close" label="Close" onPress={onClose} />
-                  </View>
-                  {children}
+    <Overlay title={title} onClose={onClose}>
+      <AboveKeyboard>
+        <View style={[layout.column, styles.lane]}>
+          <BottomSheet
+            enablePanDownToClose
+            enableContentPanningGesture={false}
+            onClose={onClose}
+            topInset={top + 24}
+            handleComponent={Handle}
+            backgroundComponent={Ground}
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+          >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              <View style={[styles.content, { paddingBottom: bottom + sizes.gutter }]}>
+                <View style={layout.row}>
+                  <Heading kind="title" style={layout.fill}>
+                    {title}
+                  </Heading>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
                 </View>
-              </BottomSheetScrollView>
-            </BottomSheet>
-          </View>
-        </AboveKeyboard>
-      </GestureHandlerRootView>
-    </Modal>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </View>
+      </AboveKeyboard>
+    </Overlay>
   );
 }

@@ -1,8 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, shadows, sizes } from '@/theme/theme';
 
+/** Has a browser move a card as a finished picture, rather than paint it again each frame. */
+const OWN_LAYER: object = Platform.OS === 'web' ? { willChange: 'transform, opacity' } : {};
+
 export const styles = StyleSheet.create({
-  card: { transformOrigin: 'bottom', borderRadius: sizes.cardRadius, backgroundColor: colors.ground },
+  card: {
+    ...OWN_LAYER,
+    transformOrigin: 'bottom',
+    borderRadius: sizes.cardRadius,
+    backgroundColor: colors.ground,
+  },
   raised: { boxShadow: shadows.card },
   clip: { flex: 1, overflow: 'hidden', borderRadius: sizes.cardRadius },
   picture: { flex: 1, overflow: 'hidden', backgroundColor: colors.fill },
@@ -25,6 +33,7 @@ export const styles = StyleSheet.create({
   },
   seller: { marginTop: 6, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.divider },
   stamp: {
+    ...OWN_LAYER,
     position: 'absolute',
     top: 28,
     paddingHorizontal: 16,

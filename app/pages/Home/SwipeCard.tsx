@@ -108,7 +108,14 @@ export function SwipeCard({
   useEffect(() => {
     if (exitTo) x.set(withTiming(exitTo === 'right' ? offstage : -offstage, { duration: EXIT_MS }));
     else [x, y].filter((axis) => axis.get() !== 0).forEach((axis) => axis.set(withSpring(0, SPRING)));
-  }, [exitTo, offstage, x, y]);
+  }, [exitTo, depth, offstage, x, y]);
+
+  // Kept out of the worklet, which would freeze the ref that it reads.
+  function handleTap(point: { x: number; y: number }): void {
+    const step = photoUrls.length > 1 ? photoStepOf(point, width - 2 * sizes.gutter, photoHeight.current) : 0;
+    if (step === 0) onOpen();
+    else setPhotoIndex((index) => (index + step + photoUrls.length) % photoUrls.length);
+  }
 
   const pan = usePanGesture({
     testID: `drag ${id}`,
@@ -137,14 +144,10 @@ export function SwipeCard({
     },
   });
   const tap = useTapGesture({
-    testID: `tap ${id}`,
     maxDistance: DRAG_SLOP,
-    runOnJS: true,
     onActivate: (touch) => {
-      const step =
-        photoUrls.length > 1 ? photoStepOf(touch, width - 2 * sizes.gutter, photoHeight.current) : 0;
-      if (step === 0) onOpen();
-      else setPhotoIndex((index) => (index + step + photoUrls.length) % photoUrls.length);
+      'worklet';
+      scheduleOnRN(handleTap, { x: touch.x, y: touch.y });
     },
   });
   const gesture = useExclusiveGestures(pan, tap);

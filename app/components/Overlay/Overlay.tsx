@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { colors, layout } from '@/theme/theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Dims the page and holds the focus. Back, Escape and a tap outside close it. */
+export function Overlay({ title, onClose, style, children }: Props): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a Modal is a window of its own, which the app's gesture root doesn't reach. */}
+      <GestureHandlerRootView style={[layout.fill, { backgroundColor: colors.scrim }, style]}>
+        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onClose} style={layout.cover} />
+        {children}
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
