@@ -1,12 +1,12 @@
 import { campusConfigSchema, LIMITS } from '@campus/contract';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import { authRoutes } from './auth/routes';
-import { guardRoutes } from './auth/guard';
+import { checkAvailable, guardRoutes } from './auth/guard';
 import { chatRoutes } from './chats/routes';
 import type { Services } from './context';
 import { dealRoutes } from './deals/routes';
@@ -93,13 +93,13 @@ export function createApp({ trustProxy }: Settings, logStream: LogStream): Fasti
 }
 
 function serviceRoutes(routes: Routes): void {
-  const { bus, client, settings } = routes.services;
+  const { client, settings } = routes.services;
   routes.custom(
     'GET',
     '/health',
     { summary: 'Check that the database answers', access: 'public' },
     async () => {
-      if (!bus.connected) throw unavailable();
+      checkAvailable(routes.services);
       await client.$executeRaw`SELECT 1`.catch(() => Promise.reject(unavailable()));
     },
   );
@@ -124,11 +124,12 @@ export async function addRoutes(
   hub: Hub,
   webDir?: string,
 ): Promise<void> {
-  await app.register(helmet, {
+  const secure = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY },
     strictTransportSecurity: { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -1,6 +1,8 @@
 import type { CollegeId } from '@campus/contract';
+import type { SessionFinder } from './auth/sessions';
 import type { Clock } from './clock';
 import type { Client, Db } from './database/client';
+import type { Sql } from './database/sql';
 import type { MinuteLimit } from './http/limits';
 import type { Mailer } from './mail/mailer';
 import type { PhotoStore } from './media/store';
@@ -12,6 +14,7 @@ export interface Services {
   settings: Settings;
   clock: Clock;
   client: Client;
+  findSession: SessionFinder;
   bus: Bus;
   mailer: Mailer;
   photos: PhotoStore;
@@ -37,7 +40,7 @@ export interface Call {
   me: Caller;
   now: Date;
   db: Db;
-  services: Omit<Services, 'client' | 'bus' | 'clock'>;
+  services: Omit<Services, 'client' | 'findSession' | 'bus' | 'clock'>;
 }
 
 /** A write at its end, when nothing more can be announced. */
@@ -51,6 +54,11 @@ export interface Write extends Call {
   publish(event: BusEvent): void;
   /** Has `announcer` run at the write's end, so that a thing changed in several steps is announced once. */
   announce(announcer: Announcer, ids: string[]): void;
+  /**
+   * For a write that is one statement and has no reply: a last step for its WITH list, which stores the
+   * idempotency key if the step `done` gave a row. See `WriteOptions`.
+   */
+  keyStep(done: string): Sql;
   /** Runs a task outside the database once the write is committed. */
   afterCommit(task: () => Promise<void>): void;
 }

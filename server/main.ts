@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { keepHeapSmall } from './heap';
 import { OperatorError } from './operatorError';
 import { MODERATOR_USAGE, runModeratorCommand } from './safety/command';
 import { startServer } from './server';
@@ -30,6 +31,7 @@ async function serve(settings: Settings): Promise<void> {
 async function main([command, ...rest]: string[]): Promise<void> {
   if (command === '--help' || command === '-h') return console.log(USAGE);
   if (command !== undefined && command !== 'moderator') throw new OperatorError(USAGE);
+  if (!command) keepHeapSmall();
   if (existsSync('.env')) process.loadEnvFile();
   const settings = readSettings(process.env);
   return command ? console.log(await runModeratorCommand(settings, rest)) : serve(settings);

@@ -4,6 +4,7 @@ import { LIMITS } from '@campus/contract';
 import type { FastifyInstance } from 'fastify';
 import { addRoutes, createApp, type LogStream } from './app';
 import { loadKeyedHash } from './auth/hashes';
+import { sessionFinder } from './auth/sessions';
 import { startChores, type Chores } from './chores';
 import { systemClock, type Clock } from './clock';
 import type { Services } from './context';
@@ -76,6 +77,7 @@ export async function startServer(settings: Settings, options: ServerOptions = {
       settings,
       clock,
       client: database.client,
+      findSession: sessionFinder(database.client, clock),
       bus,
       mailer: options.mailer ?? createMailer(settings, say),
       photos: await PhotoStore.open(join(settings.dataDir, 'photos')),

@@ -3,13 +3,16 @@ import type { Caller, Services } from '../context';
 import { forbidden, Refusal, signedOut, unavailable } from '../http/refusal';
 import type { Access } from '../http/routes';
 import { hashToken } from './hashes';
-import { findSession } from './sessions';
+
+export function checkAvailable({ bus }: Services): void {
+  if (!bus.connected) throw unavailable();
+}
 
 /** The student behind a token, if they may make a call that needs `access`. */
 export async function admit(services: Services, tokenHash: string, access?: Access): Promise<Caller> {
-  if (!services.bus.connected) throw unavailable();
+  checkAvailable(services);
+  const session = await services.findSession(tokenHash);
   const now = services.clock.now();
-  const session = await findSession(services.client, tokenHash, now);
   if (!session) throw signedOut();
   if (session.expiresAt <= now)
     throw new Refusal('reverify', 'It’s been a year. Verify your college email again.');

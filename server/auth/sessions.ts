@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { LIFETIMES } from '@campus/contract';
-import { later } from '../clock';
-import type { Caller, Write } from '../context';
+import DataLoader from 'dataloader';
+import { later, type Clock } from '../clock';
+import type { Call, Caller, Write } from '../context';
 import type { Db } from '../database/client';
-import { time } from '../database/sql';
+import { sql, time, type Sql } from '../database/sql';
 import { isSuspended } from '../people/access';
 import { hashToken } from './hashes';
 
@@ -12,23 +13,46 @@ interface Session extends Caller {
   suspendedUntil: Date | null;
 }
 
-/** Read afresh on every call, so that a sign-out or suspension holds at once in every process. */
-export async function findSession(db: Db, tokenHash: string, now: Date): Promise<Session | undefined> {
-  const [session] = await db.$queryRaw<Session[]>`
-    SELECT u.id, u.college, u.role = 'moderator' AS "isModerator", u.display_name IS NOT NULL AS "hasProfile",
-      u.deleted_at AS "deletedAt", s.token_hash AS "tokenHash", s.expires_at AS "expiresAt",
-      ${isSuspended(now)} AS suspended, u.suspended_until AS "suspendedUntil"
-    FROM sessions s JOIN users u ON u.id = s.user_id
-    WHERE s.token_hash = ${tokenHash}`;
-  return session;
+const SESSIONS = sql`sessions s JOIN users u ON u.id = s.user_id`;
+
+export type SessionFinder = (tokenHash: string) => Promise<Session | undefined>;
+
+/**
+ * A session is read afresh for every call, so that a sign-out or suspension holds at once in every process.
+ * Calls that arrive while one query is under way share the next.
+ */
+export function sessionFinder(db: Db, clock: Clock): SessionFinder {
+  const read = async (tokenHashes: readonly string[]): Promise<(Session | undefined)[]> => {
+    const sessions = await db.$queryRaw<Session[]>`
+      SELECT u.id, u.college, u.role = 'moderator' AS "isModerator", u.display_name IS NOT NULL AS "hasProfile",
+        u.deleted_at AS "deletedAt", s.token_hash AS "tokenHash", s.expires_at AS "expiresAt",
+        ${isSuspended(clock.now())} AS suspended, u.suspended_until AS "suspendedUntil"
+      FROM ${SESSIONS} WHERE s.token_hash = ANY(${tokenHashes}::text[])`;
+    const byHash = new Map(sessions.map((session) => [session.tokenHash, session]));
+    return tokenHashes.map((hash) => byHash.get(hash));
+  };
+  let underWay: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader((tokenHashes: readonly string[]) => (underWay = read(tokenHashes)), {
+    cache: false,
+    batchScheduleFn: (start) => void underWay.then(start, start),
+  });
+  return (tokenHash) => loader.load(tokenHash);
+}
+
+function isLive(now: Date): Sql {
+  return sql`(s.expires_at > ${time(now)} AND NOT ${isSuspended(now)})`;
+}
+
+/** The caller's token still works, and they aren't suspended. */
+export function isSignedIn({ me, now }: Call): Sql {
+  return sql`EXISTS (SELECT FROM ${SESSIONS} WHERE s.token_hash = ${me.tokenHash} AND ${isLive(now)})`;
 }
 
 /** Those of the tokens that may hold a socket, each with the time at which it lapses. */
 export async function liveSessions(db: Db, tokenHashes: string[], now: Date): Promise<Map<string, Date>> {
   const rows = await db.$queryRaw<{ hash: string; expiresAt: Date }[]>`
     SELECT s.token_hash AS hash, s.expires_at AS "expiresAt"
-    FROM sessions s JOIN users u ON u.id = s.user_id
-    WHERE s.token_hash = ANY(${tokenHashes}::text[]) AND s.expires_at > ${time(now)} AND NOT ${isSuspended(now)}`;
+    FROM ${SESSIONS} WHERE s.token_hash = ANY(${tokenHashes}::text[]) AND ${isLive(now)}`;
   return new Map(rows.map(({ hash, expiresAt }) => [hash, expiresAt]));
 }
 

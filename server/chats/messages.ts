@@ -12,24 +12,26 @@ import { isMyChat, MESSAGE, myChat, NO_SUCH_CHAT, ownSide } from './views';
 type Content = Pick<Message, 'kind' | 'clientId' | 'text' | 'photoUrl'>;
 
 /** A new line is unread for a member, unless they wrote it; then their mark follows it if they were caught up. */
-function afterNewLine(side: 'owner' | 'requester', author: Sql): Sql {
-  const [id, unread, mark] = ['id', 'unread', 'read_seq'].map((column) => raw(`${side}_${column}`));
-  return sql`${unread} = ${unread} + (${id} <> ${author})::int,
-    ${mark} = CASE WHEN ${id} = ${author} AND ${unread} = 0 THEN last_seq + 1 ELSE ${mark} END`;
+function afterNewLine(side: 'owner' | 'requester'): string {
+  const [id, unread, mark] = ['id', 'unread', 'read_seq'].map((column) => `${side}_${column}`);
+  return `${unread} = ${unread} + (${id} <> author)::int,
+    ${mark} = CASE WHEN ${id} = author AND ${unread} = 0 THEN last_seq + 1 ELSE ${mark} END`;
 }
+
+const MARKS_AFTER_NEW_LINE = raw(`${afterNewLine('owner')}, ${afterNewLine('requester')}`);
 
 /** Adds a line to each open chat `c` that matches. One statement numbers and stores it, so `seq` has no gaps. */
 async function append(write: Write, where: Sql, authorId: string, content: Content): Promise<Message[]> {
-  const author = uuid(authorId);
   const added = await write.db.$queryRaw<{ data: Message; members: string[] }[]>`
     WITH chat AS (
       UPDATE conversations c SET last_seq = last_seq + 1, active_at = greatest(active_at, ${time(write.now)}),
-        ${afterNewLine('owner', author)}, ${afterNewLine('requester', author)}
+        ${MARKS_AFTER_NEW_LINE}
+      FROM (SELECT ${uuid(authorId)} AS author) line
       WHERE NOT c.closed AND ${where}
-      RETURNING id, last_seq, active_at, owner_id, requester_id
+      RETURNING id, author, last_seq, active_at, owner_id, requester_id
     ), m AS (
       INSERT INTO messages (conversation_id, seq, id, kind, author_id, client_id, text, photo_url, sent_at)
-      SELECT id, last_seq, gen_random_uuid(), ${content.kind}::message_kind, ${author}, ${content.clientId},
+      SELECT id, last_seq, gen_random_uuid(), ${content.kind}::message_kind, author, ${content.clientId},
         ${content.text}, ${content.photoUrl}, active_at
       FROM chat RETURNING *
     )
@@ -49,27 +51,39 @@ export async function addNotice(
   await append(write, where, causedBy, { kind: 'notice', clientId: null, text, photoUrl: null });
 }
 
-/** Saves a message, or gives the one that this `clientId` already made. */
-export async function storeMessage(
+export type MessageContent = z.output<typeof messageInput>;
+
+function sentBefore({ me }: Call, { clientId }: MessageContent): Sql {
+  return sql`messages m WHERE m.author_id = ${uuid(me.id)} AND m.client_id = ${clientId}`;
+}
+
+/** Saves a message if it is new, its chat is the caller's and open, and `provided` holds. */
+export async function storeIfNew(
   write: Write,
   chatId: string,
-  input: z.output<typeof messageInput>,
-): Promise<Message> {
-  const { db, me, now, services } = write;
-  const sentBefore = sql`messages m WHERE m.author_id = ${uuid(me.id)} AND m.client_id = ${input.clientId}`;
+  input: MessageContent,
+  provided?: Sql,
+): Promise<Message | undefined> {
+  const { me, now, services } = write;
   const giveBack = services.limits.messages.take(me.id, now);
   let message: Message | undefined;
   try {
     if (input.photoUrl) await checkOwnPhotos(write, 'photoUrl', [input.photoUrl]);
-    const where = sql`c.id = ${uuid(chatId)} AND ${isMyChat(write)} AND NOT EXISTS (SELECT FROM ${sentBefore})`;
-    [message] = await append(write, where, me.id, { kind: 'user', ...input });
+    const where = sql`c.id = ${uuid(chatId)} AND ${isMyChat(write)} AND NOT EXISTS (SELECT FROM ${sentBefore(write, input)})`;
+    [message] = await append(write, allOf(where, provided), me.id, { kind: 'user', ...input });
+    return message;
   } finally {
     if (!message) giveBack();
   }
+}
+
+/** Saves a message, or gives the one that this `clientId` already made. */
+export async function storeMessage(write: Write, chatId: string, input: MessageContent): Promise<Message> {
+  const message = await storeIfNew(write, chatId, input);
   if (message) return message;
 
   await membersOf(write, chatId);
-  const first = await selectOne<Message>(db, MESSAGE, sentBefore);
+  const first = await selectOne<Message>(write.db, MESSAGE, sentBefore(write, input));
   if (!first) throw conflict(CHAT_CLOSED);
   if (first.conversationId !== chatId) throw conflict('This clientId was used in another chat');
   return first;

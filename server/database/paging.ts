@@ -1,4 +1,4 @@
-import { idSchema, timeInput, type Page, type PageQuery } from '@campus/contract';
+import { idSchema, LIMITS, timeInput, type Page, type PageQuery } from '@campus/contract';
 import { z } from 'zod';
 import { invalid } from '../http/refusal';
 import type { Db } from './client';
@@ -30,22 +30,37 @@ export interface ListSource {
 
 const position = z.tuple([timeInput.transform((iso) => new Date(iso)), idSchema]);
 
-/** Up to `limit + 1` rows after a position, so that rows added or removed meanwhile shift nothing. */
+export type Order = Pick<ListSource, 'by' | 'oldestFirst'>;
+
+export function orderBy({ by, oldestFirst }: Order): Sql {
+  return raw(`ORDER BY ${by.map((column) => `${column} ${oldestFirst ? 'ASC' : 'DESC'}`).join(', ')}`);
+}
+
+/** The rows after a cursor's position, so that rows added or removed meanwhile shift nothing. */
+export function isAfter({ by, oldestFirst }: Order, cursor: string | undefined): Sql | undefined {
+  if (!cursor) return undefined;
+  const [at, id] = parseCursor(cursor, position);
+  return sql`${raw(`(${by.join(', ')}) ${oldestFirst ? '>' : '<'}`)} (${time(at)}, ${uuid(id)})`;
+}
+
+/**
+ * The first `limit + 1` rows of an ordered query. A plan that is made once can't see the limit and would
+ * reckon with a tenth of the table, so the largest page is written out for it.
+ */
+export function firstRows(ordered: Sql, limit: number): Sql {
+  return sql`SELECT * FROM (${ordered} LIMIT ${raw(String(LIMITS.maxPageSize + 1))}) page LIMIT ${limit + 1}`;
+}
+
 export function rowsAfter<Item>(
   db: Db,
-  { item, from, where, by: [timeColumn, idColumn], oldestFirst }: ListSource,
+  source: ListSource,
   { cursor, limit }: PageQuery,
 ): Promise<{ item: Item; cursor: string }[]> {
-  const [comparison, direction] = oldestFirst ? ['>', 'ASC'] : ['<', 'DESC'];
-  const last = cursor ? parseCursor(cursor, position) : undefined;
-  const after =
-    last && sql`${raw(`(${timeColumn}, ${idColumn}) ${comparison}`)} (${time(last[0])}, ${uuid(last[1])})`;
-  return db.$queryRaw`
-    SELECT ${item} AS item, ${raw(`iso(${timeColumn}) || '_' || ${idColumn}`)} AS cursor
-    FROM ${from}
-    WHERE ${allOf(where, after)}
-    ORDER BY ${raw(`${timeColumn} ${direction}, ${idColumn} ${direction}`)}
-    LIMIT ${limit + 1}`;
+  const { item, from, where, by } = source;
+  const ordered = sql`
+    SELECT ${item} AS item, ${raw(`iso(${by[0]}) || '_' || ${by[1]}`)} AS cursor
+    FROM ${from} WHERE ${allOf(where, isAfter(source, cursor))} ${orderBy(source)}`;
+  return db.$queryRaw(firstRows(ordered, limit));
 }
 
 export async function selectPage<Item>(db: Db, source: ListSource, query: PageQuery): Promise<Page<Item>> {

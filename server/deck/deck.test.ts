@@ -186,6 +186,23 @@ describe('search', () => {
     expect(await buyer.get('/listings/count?tab=products&q=lamp')).toEqual({ count: 4 });
   });
 
+  it('finds matches on both sides of a thousand other listings, in order and each once', async () => {
+    const lamps = async () => [
+      await seller.list({ title: 'Lamp' }),
+      await seller.list({ title: 'Lamp' }),
+      await seller.list({ title: 'Lamp' }),
+    ];
+    const older = await lamps();
+    const other = await server.db.listing.findUniqueOrThrow({ where: { id: (await seller.list()).id } });
+    const copy = { ...other, id: undefined, ownerId: buyer.id, titleTerms: 'book', terms: 'book' };
+    await server.db.listing.createMany({ data: Array(1000).fill(copy) });
+    const newer = await lamps();
+
+    for (const limit of [1, 2, 3, 4, 20]) {
+      expect(await search('lamp', `&limit=${limit}`)).toEqual(ids([...older, ...newer].toReversed()));
+    }
+  });
+
   it('shows swiped, own and held listings, follows edits, and drops a completed one at once', async () => {
     const [swiped, own, held] = [await seller.list(), await buyer.list(), await seller.list()];
     await swipe(swiped, 'left');

@@ -25,7 +25,7 @@ export function deckRoutes(routes: Routes): void {
   routes.write(
     'POST',
     '/swipes',
-    { summary: 'Swipe a card', body: swipeInput, oneStatement: true },
+    { summary: 'Swipe a card', body: swipeInput, oneStatement: 'withKeyStep' },
     (write, { body }) => recordSwipe(write, body),
   );
   routes.write('DELETE', '/swipes/:listingId', { summary: 'Undo a swipe' }, (write, { params }) =>

@@ -24,7 +24,7 @@ export async function recordSwipe(write: Write, { listingId, direction }: SwipeI
       SELECT ${viewer.id}, id, ${direction}::swipe_direction, ${time(write.now)} FROM card WHERE NOT own
       ON CONFLICT (user_id, listing_id) DO UPDATE SET direction = excluded.direction, at = excluded.at
       RETURNING *
-    ), saved AS (${save})
+    ), saved AS (${save}) ${write.keyStep('swiped')}
     SELECT own FROM card`;
   if (found(card, NO_LONGER_AVAILABLE).own) throw forbidden('This is your own listing');
 }

@@ -38,6 +38,19 @@ it('repeats the first success even after things have changed', async () => {
   expect((await swipe()).status).toBe(204);
 });
 
+it('keeps a swipe’s key by the same rules, though one statement stores both', async () => {
+  const [first, second] = [await owner.list(), await owner.list()];
+  const swipe = async ({ id }) =>
+    (await keyed(al, 'POST', '/swipes', { listingId: id, direction: 'right' })).status;
+  const saved = async () => (await al.all('/saved')).map(({ id }) => id);
+
+  expect(await swipe(await al.list())).toBe(403);
+  expect(await times(6, () => swipe(first))).toEqual(Array(6).fill(204));
+  expect([await swipe(second), await saved()]).toEqual([409, [first.id]]);
+  server.clock.advance(30 * DAY);
+  expect([await swipe(second), await saved()]).toEqual([204, [second.id, first.id]]);
+});
+
 it('refuses the key on a different call, without doing it', async () => {
   await keyed(owner, 'POST', '/listings', BOOK);
   expect((await keyed(owner, 'POST', '/listings', { ...BOOK, priceUsd: 9 })).status).toBe(409);

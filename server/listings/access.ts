@@ -6,7 +6,7 @@ export const NO_LONGER_AVAILABLE = 'No longer available';
 
 export const LISTINGS = sql`listings l JOIN users u ON u.id = l.owner_id`;
 
-const IS_OPEN = sql`l.status IN ('active', 'pending')`;
+export const IS_OPEN = sql`l.status IN ('active', 'pending')`;
 
 export function ownerShown(viewer: Viewer): Sql {
   return sql`(${inGoodStanding(viewer.now)} AND ${notBlocked(viewer)})`;

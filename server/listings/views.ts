@@ -1,6 +1,6 @@
 import type { Listing, ListingBrief, ListingDetail, Page, PageQuery } from '@campus/contract';
 import type { Call } from '../context';
-import { selectPage, type ListSource } from '../database/paging';
+import { selectPage, type ListSource, type Order } from '../database/paging';
 import { jsonOf, raw, selectOne, sql, uuid, type Fields, type Sql } from '../database/sql';
 import { found } from '../http/refusal';
 import { viewerOf, type Viewer } from '../people/access';
@@ -48,9 +48,11 @@ export function briefOf(idColumn: string, viewer: Viewer): Sql {
   return sql`(SELECT ${jsonOf<ListingBrief>({ ...BRIEF_FIELDS, photoUrls })} FROM ${LISTINGS} WHERE l.id = ${raw(idColumn)})`;
 }
 
+export const NEWEST_FIRST: Order = { by: ['l.created_at', 'l.id'] };
+
 /** The listings that match, newest first. */
 export function listingsWhere(viewer: Viewer, where: Sql): ListSource {
-  return { item: jsonOf<Listing>(fieldsFor(viewer)), from: LISTINGS, where, by: ['l.created_at', 'l.id'] };
+  return { item: jsonOf<Listing>(fieldsFor(viewer)), from: LISTINGS, where, ...NEWEST_FIRST };
 }
 
 export async function readListing(call: Call, id: string): Promise<ListingDetail> {

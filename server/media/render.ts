@@ -1,4 +1,5 @@
 import { LIMITS } from '@campus/contract';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { invalid, Refusal } from '../http/refusal';
 import { PHOTO_SIZES, type PhotoSize } from './store';
@@ -10,6 +11,8 @@ const HEIC = /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s;
 
 // Each photo is decoded once, so a cache would only hold memory.
 sharp.cache(false);
+/** A decoded photo takes megabytes, so a burst of uploads waits its turn undecoded. */
+const inTurn = pLimit(3);
 
 export function unsupportedPhoto(message: string): Refusal {
   return new Refusal('unsupported_format', message, { fields: { file: message } });
@@ -29,7 +32,10 @@ export async function renderPhoto(upload: Buffer): Promise<Map<PhotoSize, Buffer
   const start = upload.toString('latin1', 0, 16);
   if (!ACCEPTED.test(start))
     throw unsupportedPhoto(HEIC.test(start) ? `HEIC isn’t supported. ${FORMATS}` : FORMATS);
+  return inTurn(renderSizes, upload);
+}
 
+async function renderSizes(upload: Buffer): Promise<Map<PhotoSize, Buffer>> {
   // Cameras write harmless flaws that count as warnings; a cut file is still an error.
   const photo = sharp(upload, { failOn: 'error', autoOrient: true, limitInputPixels: false });
   const { width, height } = await photo.metadata().catch(damaged);

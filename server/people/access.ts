@@ -54,10 +54,16 @@ export function sinceJoining({ me }: Call, timeColumn: string): Sql {
  * Makes writes that involve the caller or these students take turns, until the transaction ends. Whatever
  * changes a listing, or a request or deal on it, holds its owner's lock; so what it reads next stays true.
  */
-export async function lockStudents({ db, me }: Call, ...others: string[]): Promise<void> {
+export async function lockStudents(call: Call, ...others: string[]): Promise<void> {
+  await lockParties(call, sql`${others}::uuid[]`);
+}
+
+/** The same, for the students in an SQL array. Tells whether that named anyone but the caller. */
+export async function lockParties({ db, me }: Call, parties: Sql): Promise<boolean> {
   const locked = await db.$queryRaw<{ id: string; deletedAt: Date | null }[]>`
     SELECT id, deleted_at AS "deletedAt" FROM users
-    WHERE id = ANY(${[me.id, ...others]}::uuid[]) ORDER BY id FOR NO KEY UPDATE`;
+    WHERE id = ANY(${parties} || ${uuid(me.id)}) ORDER BY id FOR NO KEY UPDATE`;
   const deletedAt = locked.find(({ id }) => id === me.id)?.deletedAt;
   if (deletedAt?.getTime() !== me.deletedAt?.getTime()) throw signedOut();
+  return locked.length > 1;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { serverConnection } from '../database/client';
@@ -8,6 +9,8 @@ import { Bus, type BusEvent } from './bus';
 const CHANNEL = 'campus_events';
 /** A notification holds under 8,000 bytes. Those of one statement arrive together and in order. */
 const PIECES = /.{1,7800}/g;
+/** The least time between two batches. Each costs about as much as a write does. */
+const BATCH_GAP = 10;
 const HEARTBEAT = 3000;
 const SILENT_BEATS = 4;
 const RECONNECT_DELAY = 300;
@@ -99,10 +102,12 @@ export class PostgresBus extends Bus {
 
   /** Sends one batch at a time, so that events gather while the last is under way. */
   #flush(): void {
-    this.#sending ??= this.#send().finally(() => {
-      this.#sending = undefined;
-      if (this.connected && this.#outbox.length > 0) this.#flush();
-    });
+    this.#sending ??= this.#send()
+      .then(() => pause(BATCH_GAP))
+      .finally(() => {
+        this.#sending = undefined;
+        if (this.connected && this.#outbox.length > 0) this.#flush();
+      });
   }
 
   async #send(): Promise<void> {

@@ -1,11 +1,18 @@
-import { clientFrameSchema, CLOSE_CODES, ERROR_STATUS, type ServerFrame } from '@campus/contract';
+import {
+  clientFrameSchema,
+  CLOSE_CODES,
+  ERROR_STATUS,
+  type Message,
+  type ServerFrame,
+} from '@campus/contract';
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { z } from 'zod';
-import { admit } from '../auth/guard';
-import { storeMessage } from '../chats/messages';
-import type { Services } from '../context';
+import { admit, checkAvailable } from '../auth/guard';
+import { isSignedIn } from '../auth/sessions';
+import { storeIfNew, storeMessage, type MessageContent } from '../chats/messages';
+import type { Caller, Services } from '../context';
 import { explain, logFailure } from '../http/failures';
-import { invalid, invalidInput } from '../http/refusal';
+import { invalid, invalidInput, Refusal } from '../http/refusal';
 import { runWrite } from '../http/writes';
 import type { Connection, Hub } from './hub';
 
@@ -22,6 +29,33 @@ function parseJson(text: string): unknown {
   }
 }
 
+/**
+ * The statement that saves a message also checks the socket's token, which spares a trip to the database.
+ * A message that it doesn't save goes the way of an HTTP call, which finds the reason.
+ */
+async function send(
+  services: Services,
+  caller: Caller,
+  chatId: string,
+  content: MessageContent,
+): Promise<Message> {
+  const options = { oneStatement: true } as const;
+  let giveBack: (() => void) | undefined;
+  try {
+    checkAvailable(services);
+    giveBack = services.limits.calls.take(caller.id, services.clock.now());
+    const saved = await runWrite(services, caller, options, (write) =>
+      storeIfNew(write, chatId, content, isSignedIn(write)),
+    );
+    if (saved) return saved;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+  }
+  giveBack?.();
+  const me = await admit(services, caller.tokenHash);
+  return runWrite(services, me, options, (write) => storeMessage(write, chatId, content));
+}
+
 async function perform(services: Services, { caller }: Connection, json: unknown): Promise<ServerFrame> {
   const { data: frame, error } = clientFrameSchema.safeParse(json);
   if (!frame) {
@@ -31,11 +65,8 @@ async function perform(services: Services, { caller }: Connection, json: unknown
   }
   if (frame.type === 'ping') return { type: 'pong', data: {} };
 
-  const me = await admit(services, caller.tokenHash);
   const { conversationId, ...content } = frame.data;
-  const { id, seq } = await runWrite(services, me, { oneStatement: true }, (write) =>
-    storeMessage(write, conversationId, content),
-  );
+  const { id, seq } = await send(services, caller, conversationId, content);
   return { type: 'message:ack', data: { clientId: content.clientId, id, seq } };
 }
 

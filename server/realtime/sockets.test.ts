@@ -13,6 +13,24 @@ it('keeps ten sockets for a student, closing the oldest', async () => {
   for (const socket of rest) expect(await socket.drain()).toEqual([]);
 });
 
+it.each([
+  ['signed out', 'unauthenticated', (userId) => server.db.session.deleteMany({ where: { userId } })],
+  ['suspended', 'suspended', (id) => server.db.user.update({ where: { id }, data: { status: 'suspended' } })],
+])(
+  'saves no message from a student just %s, before any event closes their socket',
+  async (_, code, revoke) => {
+    const [owner, asker] = await server.students('Bea', 'Al');
+    const conversationId = await chatBetween(owner, asker);
+    const { send, frames, closed } = await asker.connect();
+    await revoke(asker.id);
+    send('message:send', { conversationId, clientId: 'late', text: 'Hi' });
+
+    expect(await closed).toBe(4401);
+    expect(frames.at(-1)).toMatchObject({ type: 'error', data: { clientId: 'late', code } });
+    expect(await owner.all(`/conversations/${conversationId}/messages`)).toEqual([]);
+  },
+);
+
 it('drops a socket that stopped answering pings', async () => {
   const sam = await server.student();
   const [dead, alive] = [await sam.connect(), await sam.connect()];

@@ -1,13 +1,13 @@
 import type { ContactRequest } from '@campus/contract';
 import { announceChats } from '../chats/views';
 import type { Write } from '../context';
-import { selectOne, sql, uuid } from '../database/sql';
-import { conflict, forbidden, found } from '../http/refusal';
+import { sql, uuid } from '../database/sql';
+import { conflict, forbidden } from '../http/refusal';
 import { NO_LONGER_AVAILABLE } from '../listings/access';
 import { holdListing } from '../listings/lifecycle';
-import { lockStudents } from '../people/access';
+import { lockParties } from '../people/access';
 import { settleRequests } from './lifecycle';
-import { myRequest, NO_SUCH_REQUEST, readRequest } from './views';
+import { myRequest, readRequest } from './views';
 
 type Answer = 'accepted' | 'declined' | 'withdrawn';
 
@@ -19,8 +19,7 @@ function whySettled({ status, expiredBecause }: ContactRequest): string {
 
 /** Settles a request, and gives it as it stood before. */
 async function answer(write: Write, id: string, status: Answer): Promise<ContactRequest> {
-  const parties = await selectOne<string[]>(write.db, sql`ARRAY[r.from_id, r.to_id]`, myRequest(write, id));
-  await lockStudents(write, ...found(parties, NO_SUCH_REQUEST));
+  await lockParties(write, sql`(SELECT ARRAY[r.from_id, r.to_id] FROM ${myRequest(write, id)})`);
   const request = await readRequest(write, id);
 
   if (status === 'withdrawn' && request.fromId !== write.me.id)

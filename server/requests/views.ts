@@ -9,7 +9,7 @@ import { personIn } from '../people/views';
 import { frameFor } from '../realtime/bus';
 import { isAwaitingAnswer } from './standing';
 
-export const NO_SUCH_REQUEST = 'This request isn’t available';
+const NO_SUCH_REQUEST = 'This request isn’t available';
 
 const FROM = personIn(sql`r.from_id`, 'r.created_at');
 const TO = personIn(sql`r.to_id`, 'r.created_at');

@@ -163,8 +163,11 @@ CREATE TABLE listings (
   CONSTRAINT listings_removed CHECK ((status = 'removed') = (taken_down OR deleted)),
   CONSTRAINT listings_sold CHECK (NOT sold OR status IN ('completed', 'removed'))
 );
-CREATE INDEX listings_newest ON listings (tab, created_at, id) WHERE status IN ('active', 'pending');
-CREATE INDEX listings_category_newest ON listings (tab, category, created_at, id) WHERE status IN ('active', 'pending');
+-- These two include what the filters ask for, so that a count reads no row of the table.
+CREATE INDEX listings_newest ON listings (tab, created_at, id)
+  INCLUDE (ends_at, owner_id, status, college, pricing_type, price_usd, category) WHERE status IN ('active', 'pending');
+CREATE INDEX listings_category_newest ON listings (tab, category, created_at, id)
+  INCLUDE (ends_at, owner_id, status, college, pricing_type, price_usd) WHERE status IN ('active', 'pending');
 CREATE INDEX listings_owner ON listings (owner_id, created_at, id);
 CREATE INDEX listings_happening ON listings (event_start, id) WHERE event_start IS NOT NULL;
 CREATE INDEX listings_title_terms ON listings USING gin (title_terms) WITH (fastupdate = off)
