@@ -52,7 +52,7 @@ function linesOf(messages: Message[], queued: QueueItem<MessageWrite>[], myId: s
   return [...sent, ...unsent];
 }
 
-/** Marks a chat read up to its last message while it is on screen, and keeps its notifications quiet. */
+/** Marks a chat read while it is on screen, and keeps its notifications quiet. */
 function useReading(id: string, lastSeq: number): void {
   const dispatch = useAppDispatch();
   const { inFront, catchUps } = useAppSelector((state) => state.link);
@@ -87,7 +87,7 @@ export function useMessages(id: string): MessagesView {
     void dispatch(fetchMessages(id, 'newest')).then(setFailure);
   }, [id, catchUps, gapEnd, dispatch]);
 
-  useReading(id, messages.at(-1)?.seq ?? 0);
+  useReading(id, messages.findLast(({ senderId }) => senderId !== myId)?.seq ?? 0);
 
   return {
     lines: useMemo(() => linesOf(messages, unsentMessages(items, id), myId), [messages, items, id, myId]),

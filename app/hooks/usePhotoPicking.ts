@@ -6,11 +6,10 @@ import { useRuntime } from './useRuntime';
 
 const UNREADABLE = 'That file can’t be read as a photo. Use a JPEG, PNG, WebP or GIF.';
 
-async function offerSettings(): Promise<void> {
+async function offerSettings(origin: PhotoOrigin): Promise<void> {
   const wantsSettings = await askChoice({
-    title: 'Camera access is off',
-    message:
-      'Allow it in Settings to take photos here. You can also choose from your library, or go on without photos.',
+    title: `${origin === 'camera' ? 'Camera' : 'Photo'} access is off`,
+    message: 'Allow it in Settings to add photos this way, or go on without them.',
     choices: [{ label: 'Open Settings', value: true, tone: 'primary' }],
     cancelLabel: 'Not now',
   });
@@ -23,12 +22,13 @@ export function usePhotoPicking(): (origin: PhotoOrigin, most: number) => Promis
 
   return async (origin, most) => {
     const kept: string[] = [];
-    const picked = await pickPhotos(origin, most).catch(() => {
+    const picked = await pickPhotos(origin, most).catch((error: { code?: string }) => {
+      if (error.code?.includes('PERMISSION')) return 'denied' as const;
       showToast(origin === 'camera' ? 'The camera isn’t available.' : UNREADABLE);
       return [];
     });
     if (picked === 'denied') {
-      await offerSettings();
+      await offerSettings(origin);
       return kept;
     }
     if (picked.length > most)

@@ -19,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function BackButton(): ReactElement {
+function BackButton(): ReactElement {
   const navigation = useNavigation();
   return <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />;
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/Button/Button';
 import { SwitchRow } from '@/components/Field/SwitchRow';
+import { ListingStrip } from '@/components/Listings/ListingStrip';
 import { MenuRow } from '@/components/MenuRow/MenuRow';
 import { PersonSummary } from '@/components/People/People';
 import { ReviewRow } from '@/components/People/ReviewRow';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/Screen/Screen';
 import { Heading, Txt } from '@/components/Txt/Txt';
 import { attempt } from '@/hooks/useAttempt';
 import { useLeaving } from '@/hooks/useLeaving';
+import { useOwnListings } from '@/hooks/useListing';
 import { useNow } from '@/hooks/useNow';
 import { useAccount } from '@/hooks/useRuntime';
 import { accountEndpoints } from '@/storage/cache/accountEndpoints';
@@ -17,7 +19,8 @@ import { itemsOf } from '@/storage/cache/base';
 import { layout } from '@/theme/theme';
 import { styles } from './Profile.styles';
 
-const RECENT_REVIEWS = 2;
+/** How many reviews and listings show here; the menu leads to the rest. */
+const PREVIEWED = 2;
 
 function Group({ caption, children }: { caption: string; children: ReactNode }): ReactElement {
   return (
@@ -36,7 +39,10 @@ export function OwnProfilePage(): ReactElement {
   const now = useNow();
   const { signOut, deleteAccount } = useLeaving();
   const [updateProfile] = accountEndpoints.useUpdateProfileMutation();
-  const reviews = itemsOf(accountEndpoints.useReviewsInfiniteQuery(account.id).data).slice(0, RECENT_REVIEWS);
+  const reviews = itemsOf(accountEndpoints.useReviewsInfiniteQuery(account.id).data).slice(0, PREVIEWED);
+  const listings = useOwnListings()
+    .filter(({ status }) => status === 'active')
+    .slice(0, PREVIEWED);
 
   return (
     <Screen
@@ -51,6 +57,15 @@ export function OwnProfilePage(): ReactElement {
         {reviews.map((review) => (
           <ReviewRow key={review.id} review={review} now={now} />
         ))}
+        {listings.length > 0 && (
+          <Group caption="Active listings">
+            <View style={styles.listings}>
+              {listings.map((listing) => (
+                <ListingStrip key={listing.id} listing={listing} />
+              ))}
+            </View>
+          </Group>
+        )}
         <Group caption="My activity">
           <MenuRow label="My Listings" onPress={() => navigate('MyListings')} />
           <MenuRow label="Saved" onPress={() => navigate('Saved')} />

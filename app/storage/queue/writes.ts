@@ -49,7 +49,7 @@ export interface QueueItem<Kind extends Write = Write> {
 }
 
 /** The chat or listings that a write is about. Writes that share one leave in order. */
-export function subjectsOf(write: Write): string[] {
+function subjectsOf(write: Write): string[] {
   if (write.kind === 'message') return [write.conversationId];
   if (write.kind === 'request' && write.offeredListingId) return [write.listingId, write.offeredListingId];
   return [write.listingId];
