@@ -10,7 +10,7 @@ import type { Step } from './steps';
 const SOURCE_PROJECTS = ['contract', 'server', 'app', 'scripts', 'bench'];
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome.exe'];
 
-function findChromium(): string | undefined {
+export function findChromium(): string | undefined {
   const folders = process.env.PATH?.split(delimiter) ?? [];
   const candidates = CHROMIUM_NAMES.flatMap((name) => folders.map((folder) => join(folder, name)));
   return process.env.CHROMIUM_PATH || candidates.find((path) => existsSync(path));
