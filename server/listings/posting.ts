@@ -78,15 +78,20 @@ export async function postListing(
     },
     select: { id: true },
   });
-  await announceListings(write, [id]);
+  // No chat is about a new listing, so only an event is news.
+  if (content.tab === 'events') await announceListings(write, [id]);
   return readListing(write, id);
 }
 
-async function lockOwnListing(write: Write, id: string): Promise<{ shown: ListingDetail; row: ListingRow }> {
+async function lockOwnListing(write: Write, id: string): Promise<ListingDetail> {
   await lockStudents(write);
   const shown = await readListing(write, id);
   if (shown.ownerId !== write.me.id) throw forbidden('Only its owner can change a listing');
-  return { shown, row: await write.db.listing.findUniqueOrThrow({ where: { id } }) };
+  return shown;
+}
+
+function rowOf({ db }: Write, id: string): Promise<ListingRow> {
+  return db.listing.findUniqueOrThrow({ where: { id } });
 }
 
 async function editContent(write: Write, listing: ListingDetail, edit: Edit): Promise<void> {
@@ -118,12 +123,13 @@ export async function editListing(
   id: string,
   { status, ...edit }: z.output<typeof listingPatchInput>,
 ): Promise<ListingDetail> {
-  const { shown, row } = await lockOwnListing(write, id);
+  const shown = await lockOwnListing(write, id);
   if (Object.keys(edit).length > 0) await editContent(write, shown, edit);
-  if (status) await setStatus(write, row, status);
+  if (status) await setStatus(write, await rowOf(write, id), status);
   return readListing(write, id);
 }
 
 export async function deleteOwnListing(write: Write, id: string): Promise<void> {
-  await endListing(write, (await lockOwnListing(write, id)).row, 'deleted');
+  await lockOwnListing(write, id);
+  await endListing(write, await rowOf(write, id), 'deleted');
 }
