@@ -2,7 +2,6 @@ import type { CollegeId } from '@campus/contract';
 import type { SessionFinder } from './auth/sessions';
 import type { Clock } from './clock';
 import type { Client, Db } from './database/client';
-import type { Sql } from './database/sql';
 import type { MinuteLimit } from './http/limits';
 import type { Mailer } from './mail/mailer';
 import type { PhotoStore } from './media/store';
@@ -54,11 +53,6 @@ export interface Write extends Call {
   publish(event: BusEvent): void;
   /** Has `announcer` run at the write's end, so that a thing changed in several steps is announced once. */
   announce(announcer: Announcer, ids: string[]): void;
-  /**
-   * For a write that is one statement and has no reply: a last step for its WITH list, which stores the
-   * idempotency key if the step `done` gave a row. See `WriteOptions`.
-   */
-  keyStep(done: string): Sql;
   /** Runs a task outside the database once the write is committed. */
   afterCommit(task: () => Promise<void>): void;
 }

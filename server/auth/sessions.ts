@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { LIFETIMES } from '@campus/contract';
-import DataLoader from 'dataloader';
 import { later, type Clock } from '../clock';
 import type { Call, Caller, Write } from '../context';
 import type { Db } from '../database/client';
+import { gathered } from '../database/gather';
 import { sql, time, type Sql } from '../database/sql';
 import { isSuspended } from '../people/access';
 import { hashToken } from './hashes';
@@ -17,12 +17,9 @@ const SESSIONS = sql`sessions s JOIN users u ON u.id = s.user_id`;
 
 export type SessionFinder = (tokenHash: string) => Promise<Session | undefined>;
 
-/**
- * A session is read afresh for every call, so that a sign-out or suspension holds at once in every process.
- * Calls that arrive while one query is under way share the next.
- */
+/** A session is read afresh for every call, so that a sign-out or suspension holds at once in every process. */
 export function sessionFinder(db: Db, clock: Clock): SessionFinder {
-  const read = async (tokenHashes: readonly string[]): Promise<(Session | undefined)[]> => {
+  return gathered(async (tokenHashes: readonly string[]) => {
     const sessions = await db.$queryRaw<Session[]>`
       SELECT u.id, u.college, u.role = 'moderator' AS "isModerator", u.display_name IS NOT NULL AS "hasProfile",
         u.deleted_at AS "deletedAt", s.token_hash AS "tokenHash", s.expires_at AS "expiresAt",
@@ -30,13 +27,7 @@ export function sessionFinder(db: Db, clock: Clock): SessionFinder {
       FROM ${SESSIONS} WHERE s.token_hash = ANY(${tokenHashes}::text[])`;
     const byHash = new Map(sessions.map((session) => [session.tokenHash, session]));
     return tokenHashes.map((hash) => byHash.get(hash));
-  };
-  let underWay: Promise<unknown> = Promise.resolve();
-  const loader = new DataLoader((tokenHashes: readonly string[]) => (underWay = read(tokenHashes)), {
-    cache: false,
-    batchScheduleFn: (start) => void underWay.then(start, start),
   });
-  return (tokenHash) => loader.load(tokenHash);
 }
 
 function isLive(now: Date): Sql {

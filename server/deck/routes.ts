@@ -1,7 +1,8 @@
 import { countSchema, listingQuery, listingSchema, pageOf, pageQuery, swipeInput } from '@campus/contract';
+import { idempotencyKeyOf } from '../http/idempotency';
 import type { Routes } from '../http/routes';
 import { browse, countListings, happeningNow } from './browse';
-import { recordSwipe, savedListings, saveListing, undoSwipe, unsaveListing } from './swipes';
+import { savedListings, saveListing, swipeRecorder, undoSwipe, unsaveListing } from './swipes';
 
 export function deckRoutes(routes: Routes): void {
   const reply = pageOf(listingSchema);
@@ -22,11 +23,9 @@ export function deckRoutes(routes: Routes): void {
     (call, { query }) => happeningNow(call, query),
   );
 
-  routes.write(
-    'POST',
-    '/swipes',
-    { summary: 'Swipe a card', body: swipeInput, oneStatement: 'withKeyStep' },
-    (write, { body }) => recordSwipe(write, body),
+  const recordSwipe = swipeRecorder(routes.services);
+  routes.custom('POST', '/swipes', { summary: 'Swipe a card', body: swipeInput }, (request) =>
+    recordSwipe(request.caller, request.body, idempotencyKeyOf(request)),
   );
   routes.write('DELETE', '/swipes/:listingId', { summary: 'Undo a swipe' }, (write, { params }) =>
     undoSwipe(write, params.listingId),

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@campus/contract';
 import { beforeEach, expect, it } from 'vitest';
 import { BOOK } from '../testing';
-import { badField, serverForFile, times } from '../testing/suite';
+import { badField, ids, serverForFile, times } from '../testing/suite';
 
 const server = await serverForFile();
 
@@ -49,6 +49,22 @@ it('keeps a swipe’s key by the same rules, though one statement stores both', 
   expect([await swipe(second), await saved()]).toEqual([409, [first.id]]);
   server.clock.advance(30 * DAY);
   expect([await swipe(second), await saved()]).toEqual([204, [second.id, first.id]]);
+});
+
+it('answers each of many swipes that come at once for itself', async () => {
+  const [listings, own] = [await times(8, () => owner.list()), await al.list()];
+  const swipe = async ({ id }, key, direction = 'right') =>
+    (await keyed(al, 'POST', '/swipes', { listingId: id, direction }, key)).status;
+  const [undone, twice, skipped, ...plain] = listings;
+  await swipe(undone, 'replayed');
+  await al.delete(`/swipes/${undone.id}`);
+
+  const refusals = [swipe(own, 'own'), swipe({ id: al.id }, 'gone'), swipe(skipped, 'left', 'left')];
+  const stored = plain.map((listing) => swipe(listing, listing.id));
+  expect(await Promise.all([...refusals, ...stored])).toEqual([403, 404, ...Array(6).fill(204)]);
+  const repeats = [swipe(own, 'own'), swipe(undone, 'replayed'), swipe(twice, 'a'), swipe(twice, 'b')];
+  expect(await Promise.all(repeats)).toEqual([403, 204, 204, 204]);
+  expect(ids(await al.all('/saved')).sort()).toEqual(ids([twice, ...plain]).sort());
 });
 
 it('refuses the key on a different call, without doing it', async () => {

@@ -3,7 +3,7 @@ import { LIFETIMES } from '@campus/contract';
 import type { FastifyRequest } from 'fastify';
 import { earlier } from '../clock';
 import type { Call } from '../context';
-import { empty, raw, sql, time, uuid, type Sql } from '../database/sql';
+import { sql, time, uuid, type Sql } from '../database/sql';
 import { conflict, invalid } from './refusal';
 
 export interface IdempotencyKey {
@@ -23,24 +23,28 @@ export function idempotencyKeyOf(request: FastifyRequest, content?: Buffer): Ide
   return { key, fingerprint: hash('sha256', `${request.method} ${request.url} ${body}`, 'base64url') };
 }
 
-function insertion({ me, now }: Call, key: IdempotencyKey, result: unknown, source = empty): Sql {
-  return sql`INSERT INTO idempotency_keys AS k (user_id, key, fingerprint, response, created_at)
-    SELECT ${uuid(me.id)}, ${key.key}, ${key.fingerprint}, ${JSON.stringify(result) ?? null}, ${time(now)} ${source}`;
-}
-
-/** Stores the key as a step of the write's own statement. That fails as a whole if the key is there already. */
-export function storingStep(call: Call, key: IdempotencyKey, done: string): Sql {
-  return sql`, stored_key AS (${insertion(call, key, undefined, raw(`FROM ${done}`))})`;
-}
-
 /** Stores a write's result in its own transaction. Throws, undoing the write, if the key has one already. */
-export async function storeResult(call: Call, key: IdempotencyKey, result: unknown): Promise<void> {
-  const stored = await call.db.$executeRaw`
-    ${insertion(call, key, result)}
+export async function storeResult(
+  { db, me, now }: Call,
+  key: IdempotencyKey,
+  result: unknown,
+): Promise<void> {
+  const stored = await db.$executeRaw`
+    INSERT INTO idempotency_keys AS k (user_id, key, fingerprint, response, created_at)
+    VALUES (${uuid(me.id)}, ${key.key}, ${key.fingerprint}, ${JSON.stringify(result) ?? null}, ${time(now)})
     ON CONFLICT (user_id, key) DO UPDATE
       SET fingerprint = excluded.fingerprint, response = excluded.response, created_at = excluded.created_at
-      WHERE k.created_at <= ${time(earlier(call.now, LIFETIMES.replay))}`;
+      WHERE k.created_at <= ${time(earlier(now, LIFETIMES.replay))}`;
   if (stored === 0) throw conflict('This Idempotency-Key is in use');
+}
+
+/**
+ * Stores the keys of writes that have no result, as a step of their own statement. `rows` has the columns
+ * user_id, key and fingerprint. The statement fails as a whole if a key is there already.
+ */
+export function storingKeys(rows: Sql, now: Date): Sql {
+  return sql`INSERT INTO idempotency_keys (user_id, key, fingerprint, created_at)
+    SELECT user_id, key, fingerprint, ${time(now)} FROM ${rows} WHERE key IS NOT NULL`;
 }
 
 /** The result of the key's first success, if it had one. */

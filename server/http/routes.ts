@@ -3,7 +3,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest, FastifySchema, HTTP
 import { z } from 'zod';
 import type { Call, Caller, Services, Write } from '../context';
 import { idempotencyKeyOf } from './idempotency';
-import { callOf, runWrite, type WriteOptions } from './writes';
+import { callOf, runWrite } from './writes';
 
 /** Who may call a route. Unless it says otherwise, a signed-in student who isn't suspended. */
 export type Access = 'public' | 'evenSuspended' | 'withProfile' | 'moderator';
@@ -39,7 +39,8 @@ interface Definition<Query, Body, Reply> {
   /** Without one, the route answers 204. */
   reply?: z.ZodType<Reply>;
   status?: 201;
-  oneStatement?: WriteOptions['oneStatement'];
+  /** See `WriteOptions`. */
+  oneStatement?: boolean;
   /** More for the API description. */
   describe?: Record<string, unknown>;
 }

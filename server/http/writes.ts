@@ -1,18 +1,14 @@
 import type { Announcer, Call, Caller, Services, Write } from '../context';
 import type { Db } from '../database/client';
 import { lostRace } from '../database/failures';
-import { empty } from '../database/sql';
 import type { BusEvent } from '../realtime/bus';
-import { storedResult, storeResult, storingStep, type IdempotencyKey } from './idempotency';
+import { storedResult, storeResult, type IdempotencyKey } from './idempotency';
 import { Refusal } from './refusal';
 
 export interface WriteOptions {
   key?: IdempotencyKey;
-  /**
-   * The operation changes data in one statement, so without a key it needs no transaction. With
-   * `withKeyStep` that statement holds `write.keyStep`, and needs none unless the key was used before.
-   */
-  oneStatement?: true | 'withKeyStep';
+  /** The operation changes data in one statement, so without a key it needs no transaction. */
+  oneStatement?: boolean;
 }
 
 const ATTEMPTS = 4;
@@ -27,7 +23,6 @@ async function attempt<Result>(
   { key, oneStatement }: WriteOptions,
   operation: (write: Write) => Promise<Result>,
 ): Promise<Result> {
-  const alone = key ? oneStatement === 'withKeyStep' : oneStatement;
   const events: BusEvent[] = [];
   const announcements = new Map<Announcer, string[]>();
   const tasks: (() => Promise<void>)[] = [];
@@ -39,16 +34,15 @@ async function attempt<Result>(
       publish: (event) => events.push(event),
       announce: (announcer, ids) =>
         announcements.set(announcer, [...(announcements.get(announcer) ?? []), ...ids]),
-      keyStep: (done) => (key && alone ? storingStep(call, key, done) : empty),
       afterCommit: (task) => tasks.push(task),
     };
     const result = await operation(write);
-    if (key && !alone) await storeResult(write, key, result);
+    if (key) await storeResult(write, key, result);
     for (const [announcer, ids] of announcements) if (ids.length > 0) await announcer(write, ids);
     return result;
   };
 
-  const result = await (alone ? run(services.client) : services.client.$transaction(run));
+  const result = await (oneStatement && !key ? run(services.client) : services.client.$transaction(run));
   if (events.length > 0) services.bus.publish(events);
   for (const task of tasks) await task();
   return result;
@@ -68,7 +62,7 @@ export async function runWrite<Result>(
   for (let attempts = 1; ; attempts++) {
     const call = callOf(services, me);
     try {
-      return await attempt(services, call, attempts === 1 ? options : { key: options.key }, operation);
+      return await attempt(services, call, options, operation);
     } catch (error) {
       if (lostRace(error) && attempts < ATTEMPTS) continue;
       const first =
