@@ -155,7 +155,7 @@ it('delivers an offline post’s photos after a restart and an emptied cache fol
   const measure = jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => {});
   await press('Profile', 'tab');
   await press('My Listings');
-  await press(/Old bike.*Bikes/);
+  await press(/^Bikes · /);
   await press('View photo 1 of 1');
   await waitFor(() => expect(measure).toHaveBeenCalled());
   expect(measure.mock.calls[0].slice(0, 2)).toEqual([
