@@ -28,7 +28,11 @@ test('a right swipe opens the sheet for the swiped card, saves it, and can be un
   const phone = await phoneOf(al);
   await phone.sees(/^Swipe right to save/);
 
+  // A card that is still on its way back isn't where the next finger would land.
+  const comesToRest = () => expect.poll(async () => (await phone.topCard().boundingBox()).x).toBe(16);
+
   await phone.drag(50, { pause: 40 });
+  await comesToRest();
   await phone.hasOnTop('Item 1.');
   await expect(phone.dialog()).toHaveCount(0);
 
@@ -44,9 +48,11 @@ test('a right swipe opens the sheet for the swiped card, saves it, and can be un
   await phone.hasOnTop('Item 1.');
   await expect.poll(() => al.all('/saved')).toEqual([]);
   await expect(phone.button('Undo')).toBeDisabled();
+  await comesToRest();
 
   await phone.swipe('left');
   await phone.hasOnTop('Item 2.');
+  await expect.poll(() => server.db.swipe.count()).toBe(1);
   await phone.page.reload();
   await phone.hasOnTop('Item 2.');
   await phone.lacks(/^Swipe right to save/);
